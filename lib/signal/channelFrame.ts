@@ -1,0 +1,8 @@
+/** The mean of each colour channel of one camera frame, from 0 to 255. More blood is darker. */
+export type ChannelFrame = {
+  /** Capture time, in milliseconds on the app's monotonic clock. */
+  timestampMs: number;
+  red: number;
+  green: number;
+  blue: number;
+};
