@@ -1,10 +1,11 @@
 /** One synchronous storage instance. A write may throw, or may fail without any report. */
 export interface KeyValueStore {
+  /** Returns null for a missing key, and throws when the instance cannot be read. */
   getString(key: string): string | null;
+  /** After a process kill, `key` holds either its previous value or `value`. */
   setString(key: string, value: string): void;
   removeKey(key: string): void;
-  getKeys(): string[];
-  /** Removes every key, and overwrites the bytes that removed values leave in the file. */
+  /** Removes every key in one step, then overwrites the bytes that values leave in the file. */
   eraseAll(): void;
 }
 

@@ -4,9 +4,12 @@ import { PROGRAM_DAY_COUNT, PROGRAM_MODES } from '@/lib/program/programTypes';
 import { BREATH_PATTERN_IDS } from '@/lib/session/breathPattern';
 import { SOURCE_KINDS } from '@/lib/sourceKind';
 
+import { validateScriptField } from './scriptDraft';
+
+export { SCRIPT_BODY_MAX_LENGTH, SCRIPT_TITLE_MAX_LENGTH } from './scriptDraft';
+
 export const FORMAT_VERSION = 1;
-export const SCRIPT_TITLE_MAX_LENGTH = 80;
-export const SCRIPT_BODY_MAX_LENGTH = 4000;
+export const SPACE_ITEMS = ['light', 'order', 'sound', 'plants'] as const;
 
 const idSchema = z.string().min(1).max(64);
 const dayNumberSchema = z.int().min(1).max(PROGRAM_DAY_COUNT);
@@ -72,12 +75,15 @@ export const spaceCheckSchema = z.strictObject({
 
 export const scriptSchema = z.strictObject({
   id: idSchema,
-  title: z.string().max(SCRIPT_TITLE_MAX_LENGTH),
-  body: z.string().max(SCRIPT_BODY_MAX_LENGTH),
+  title: z.string().refine((title) => validateScriptField('title', title) === null),
+  body: z.string().refine((body) => validateScriptField('body', body) === null),
   builtIn: z.boolean(),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
 });
+
+/** Built-in scripts are bundled content, and are never stored. */
+export const userScriptSchema = scriptSchema.extend({ builtIn: z.literal(false) });
 
 const durationMsSchema = z.int().min(0).max(3_600_000);
 
@@ -105,4 +111,5 @@ export type Settings = z.infer<typeof settingsSchema>;
 export type SessionLog = z.infer<typeof sessionLogSchema>;
 export type ResetLog = z.infer<typeof resetLogSchema>;
 export type SpaceCheck = z.infer<typeof spaceCheckSchema>;
+export type SpaceItem = (typeof SPACE_ITEMS)[number];
 export type Script = z.infer<typeof scriptSchema>;

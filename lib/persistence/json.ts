@@ -1,0 +1,15 @@
+/**
+ * Returns undefined when `text` is not JSON. The parser's error is not passed on, because its
+ * message quotes `text`, which may hold what the user wrote.
+ */
+export function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+export function isJsonObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
