@@ -15,14 +15,17 @@ export interface ConnectionListener {
   onDisconnect(): void;
 }
 
-/** The radio, reduced to what the standard Heart Rate Service needs. */
-export interface BluetoothTransport {
+export interface BluetoothAccess {
   /**
    * Never shows a system prompt. iOS reveals the permission only by prompting for it, so
    * `hasPairedSensor` serves there as the evidence that the prompt has been answered.
    */
   getAvailability(hasPairedSensor: boolean): Promise<SourceAvailability>;
   requestAccess(): Promise<SourceAvailability>;
+}
+
+/** The radio, reduced to what the standard Heart Rate Service needs. */
+export interface BluetoothTransport extends BluetoothAccess {
   /** Emits when the radio becomes unusable. */
   onBlocker(listener: (blocker: SourceBlocker) => void): Unsubscribe;
   scanSensors(listener: ScanListener): Unsubscribe;

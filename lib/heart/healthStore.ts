@@ -14,6 +14,6 @@ export interface HeartRateListener {
 
 export interface HealthStore
   extends SourceAccess, Pick<WatchHeartSource, 'isDenialHidden' | 'openAccessSettings'> {
-  /** Delivers at least the readings measured from `sinceEpochMs` on, as the store receives them. */
+  /** Delivers readings as the store receives them. None from before `sinceEpochMs` is needed. */
   subscribeToHeartRate(sinceEpochMs: number, listener: HeartRateListener): Unsubscribe;
 }
