@@ -10,6 +10,7 @@ const MAX_DELAY_MS = 1000;
  */
 export function createTimestampMapper(clock: Clock): (deviceTimeMs: number) => number {
   let offsetMs = Infinity;
+  let lastDeviceTimeMs = -Infinity;
   let delayedSinceMs: number | null = null;
 
   return (deviceTimeMs) => {
@@ -17,7 +18,9 @@ export function createTimestampMapper(clock: Clock): (deviceTimeMs: number) => n
     const observedOffsetMs = nowMs - deviceTimeMs;
     delayedSinceMs = observedOffsetMs - offsetMs > MAX_DELAY_MS ? (delayedSinceMs ?? nowMs) : null;
     const hasDiverged = delayedSinceMs !== null && nowMs - delayedSinceMs >= MAX_DELAY_MS;
-    if (observedOffsetMs < offsetMs || hasDiverged) {
+    const hasRestarted = lastDeviceTimeMs - deviceTimeMs > MAX_DELAY_MS;
+    lastDeviceTimeMs = deviceTimeMs;
+    if (observedOffsetMs < offsetMs || hasDiverged || hasRestarted) {
       offsetMs = observedOffsetMs;
       delayedSinceMs = null;
     }
