@@ -1,4 +1,5 @@
 import { getLocalDate } from '@/lib/localDate';
+import { getProgramPosition } from '@/lib/program/programPosition';
 
 import { FORMAT_VERSION } from './schemas';
 import type { DataChange, StoredData } from './snapshot';
@@ -43,7 +44,7 @@ export function getBackupFileName(backup: Backup): string {
 /** Replaces everything except this device's paired sensor, and discards the checkpoint. */
 export function createImportChange({ data }: Backup, current: StoredData): DataChange {
   return {
-    profile: data.profile,
+    profile: data.profile && { ...data.profile, ...getProgramPosition(data.sessionLogs) },
     settings: { ...data.settings, pairedSensorId: current.settings.pairedSensorId },
     checkpoint: null,
     sessionLogs: { replaceAll: data.sessionLogs },

@@ -21,11 +21,17 @@ function getPrecedence({ result }: RankedCopy): number {
   return result.status === 'valid' ? result.manifest.revision : PRECEDENCE[result.status];
 }
 
+function countInvalidValues({ result }: RankedCopy): number {
+  return result.status === 'valid' ? parseInlineValues(result.manifest).invalidValues.length : 0;
+}
+
 /** Reads each manifest. The copy that decides the result of a load comes first. */
 export function rankCopies(copies: StorageCopy[]): RankedCopy[] {
   return copies
     .map((copy) => ({ copy, result: copy.readManifest() }))
-    .sort((a, b) => getPrecedence(b) - getPrecedence(a));
+    .sort(
+      (a, b) => getPrecedence(b) - getPrecedence(a) || countInvalidValues(a) - countInvalidValues(b)
+    );
 }
 
 /** Takes the page from the copy in which most of its records are valid. */
@@ -34,11 +40,11 @@ function loadPage<Name extends CollectionName>(
   name: Name,
   reference: PageReference
 ): Page<RecordTypes[Name]> {
-  // A key that a copy's valid manifest does not list can only hold an uncommitted write.
+  // A key that a copy's own manifest does not list may hold an uncommitted write.
   const copies = rankedCopies
     .filter(
       ({ result }) =>
-        result.status !== 'valid' ||
+        result.status === 'valid' &&
         result.manifest.pages[name].some(({ key }) => key === reference.key)
     )
     .map(({ copy }) => copy);
@@ -56,13 +62,16 @@ function loadPage<Name extends CollectionName>(
   return best.page;
 }
 
+function createEmptyResult(status: StorageStatus): LoadResult {
+  return { status, snapshot: EMPTY_SNAPSHOT, skippedRecordCount: 0 };
+}
+
 /** Reads the newest revision that any copy holds. Writes nothing. */
 export function loadSnapshot(copies: StorageCopy[]): LoadResult {
   const rankedCopies = rankCopies(copies);
   const { result } = rankedCopies[0];
   if (result.status !== 'valid') {
-    const status = result.status === 'missing' ? 'ready' : result.status;
-    return { status, snapshot: EMPTY_SNAPSHOT, skippedRecordCount: 0 };
+    return createEmptyResult(result.status === 'missing' ? 'ready' : result.status);
   }
 
   const { manifest, text } = result;
@@ -78,6 +87,8 @@ export function loadSnapshot(copies: StorageCopy[]): LoadResult {
     const pages = manifest.pages[name].map((reference) => loadPage(rankedCopies, name, reference));
     snapshot = setCollectionPages(snapshot, name, pages);
   }
+  if (!copies.some((copy) => copy.isAccessible())) return createEmptyResult('unreadable');
+
   const skippedCounts = listPages(snapshot).map((page) =>
     Math.max(page.recordCount - page.records.length, page.invalidValues.length)
   );

@@ -16,6 +16,8 @@ export interface StorageCopy {
   readManifest(): ManifestResult;
   /** Returns null when the page is missing or the read fails. */
   readPage(key: string): string | null;
+  /** False once a read has thrown. Such a copy is not written, since it may hold anything. */
+  isAccessible(): boolean;
   /** Records that the copy holds the right content under `key`, so that it is not written again. */
   markPageVerified(key: string): void;
   /** Writes the pages of `snapshot` that the copy lacks. They take effect with the manifest. */
@@ -33,8 +35,7 @@ export function createStorageCopy(copyName: string, store: KeyValueStore): Stora
   const verifiedKeys = new Set<string>();
   /** Undefined while unknown. */
   let manifestText: string | null | undefined;
-  /** A copy whose manifest could not be read may hold anything, so it is not written. */
-  let isWritable = false;
+  let isAccessible = false;
 
   function attemptStep(operation: string, step: () => void): boolean {
     try {
@@ -53,7 +54,7 @@ export function createStorageCopy(copyName: string, store: KeyValueStore): Stora
   }
 
   function writeValue(key: string, value: string | null): void {
-    if (!isWritable) throw new Error('the manifest could not be read at the last load');
+    if (!isAccessible) throw new Error('a read of this copy failed during the last load');
     if (value === null) store.removeKey(key);
     else store.setString(key, value);
     verifyValue(key, value);
@@ -70,10 +71,11 @@ export function createStorageCopy(copyName: string, store: KeyValueStore): Stora
 
   return {
     holdsManifest,
+    isAccessible: () => isAccessible,
 
     readManifest() {
       resetVerification();
-      isWritable = attemptStep('readManifest', () => {
+      isAccessible = attemptStep('readManifest', () => {
         manifestText = store.getString(MANIFEST_KEY);
       });
       if (manifestText === undefined) return { status: 'unreadable' };
@@ -86,9 +88,10 @@ export function createStorageCopy(copyName: string, store: KeyValueStore): Stora
 
     readPage(key) {
       let text: string | null = null;
-      attemptStep('readPage', () => {
+      const isRead = attemptStep('readPage', () => {
         text = store.getString(key);
       });
+      if (!isRead) isAccessible = false;
       return text;
     },
 

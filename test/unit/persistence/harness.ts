@@ -121,3 +121,14 @@ export function captureWarnings() {
   afterEach(() => jest.restoreAllMocks());
   return warnings;
 }
+
+export function pickText(app: App, text: string) {
+  app.files.setPickedFile(text);
+  return app.storage.pickBackup();
+}
+
+export async function importText(app: App, text: string) {
+  const result = await pickText(app, text);
+  if (result.status !== 'ready') throw new Error(`pickBackup returned ${JSON.stringify(result)}`);
+  expect(app.storage.importBackup(result.backup)).toBe(true);
+}
