@@ -12,6 +12,7 @@ import type { ResetLog, Script, SessionLog, SpaceCheck } from '@/lib/persistence
 import type { ScriptDraft } from '@/lib/persistence/scriptDraft';
 import { getProgramPosition } from '@/lib/program/programPosition';
 import { PROGRAM_DAY_COUNT } from '@/lib/program/programTypes';
+import { getSessionContent } from '@/lib/program/sessionContent';
 import { createRandom } from '@/lib/random';
 
 export type DemoHistoryOptions = {
@@ -62,9 +63,8 @@ function createSessionLog(
   random: Random
 ): SessionLog {
   const dayNumber = sessionIndex < PROGRAM_DAY_COUNT ? sessionIndex + 1 : null;
-  const week = Math.min(4, Math.floor(sessionIndex / 7) + 1);
-  const targetMinutes = dayNumber === null ? 18 : week === 3 ? 22 : 20;
-  const minutes = completed ? targetMinutes : 4 + Math.floor(random() * 8);
+  const { targetMinutes, phases } = getSessionContent(dayNumber, []);
+  const minutes = completed ? targetMinutes : 2 + Math.floor(random() * 3);
   const startDate = set(date, { hours: completed ? 8 : 7, minutes: Math.floor(random() * 40) });
   const expectedCalm = 2.5 + 1.7 * Math.min(1, sessionIndex / PROGRAM_DAY_COUNT);
   const calm = clampValue(Math.round(expectedCalm + (random() - 0.5) * 1.4), 1, 5);
@@ -76,7 +76,7 @@ function createSessionLog(
     endedAt: addMinutes(startDate, minutes).toISOString(),
     localDate: getLocalDate(startDate),
     minutes,
-    phasesCompleted: completed ? week : 0,
+    phasesCompleted: completed ? phases.length : 0,
     source: random() < 0.85 ? 'camera' : 'simulated',
     calm: completed && random() < 0.9 ? calm : null,
     completed,
