@@ -91,6 +91,10 @@ export interface SystemService {
   openUrl(url: string): Promise<void>;
   /** Returns the device's ISO 3166-1 alpha-2 region, or null when it has none. */
   getRegionCode(): string | null;
+  /** Calls `listener` in place of the system Back action, until unsubscribed. */
+  interceptBackPress(listener: () => void): Unsubscribe;
+  /** Has the screen reader, if one is on, speak `message`. */
+  announceMessage(message: string): void;
 }
 
 /** Everything that the app needs from a device. An entry point hands one implementation in. */
