@@ -1,0 +1,38 @@
+export function formatCount(count: number, noun: string): string {
+  return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export const commonStrings = {
+  appName: 'Evenswell',
+  tabs: {
+    space: 'Space',
+    scripts: 'Scripts',
+    index: 'Home',
+    progress: 'Progress',
+    settings: 'Settings',
+  },
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  save: 'Save',
+  retry: 'Try again',
+  help: 'Help',
+  quickReset: 'Quick Reset',
+  openSettings: 'Open settings',
+  sessionName: (dayNumber: number | null): string =>
+    dayNumber === null ? 'Maintenance' : `Day ${dayNumber}`,
+  minutes: (minutes: number): string => (minutes < 1 ? '< 1 min' : `${Math.floor(minutes)} min`),
+  countOfTotal: (count: number, total: number): string => `${count} of ${total}`,
+  phases: {
+    breath: 'Paced breathing',
+    visualize: 'Heart focus',
+    reset: 'Reset drill',
+    warmth: 'Warmth',
+  },
+  sources: { camera: 'Camera', watch: 'Watch', bluetooth: 'Bluetooth', simulated: 'Simulated' },
+  startRefusals: {
+    alreadyRunning: 'A session is already running',
+    disclaimerPending: 'Quick Reset is ready once you are past this page',
+  },
+  saveFailed: 'That was not saved. Free some space on your phone, then try again.',
+} as const;

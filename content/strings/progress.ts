@@ -1,0 +1,46 @@
+import { formatCount } from './common';
+
+export const progressStrings = {
+  currentStreak: 'Current streak',
+  bestStreak: 'Best streak',
+  bestDayStreak: 'Best daily streak',
+  grid: {
+    title: 'Your 28 days',
+    maintenanceTitle: 'Your last four weeks',
+    doneCount: (count: number): string => `${count} done`,
+    states: { done: 'Done', missed: 'Missed', today: 'Today', future: 'Future' },
+    restDay: 'Rest day',
+    empty: 'Your first session starts the grid',
+    start: 'Start session',
+  },
+  sessions: {
+    none: 'No session on this date.',
+    completed: 'Completed',
+    incomplete: 'Ended early',
+    calm: (rating: number): string => `Calm ${rating} of 5`,
+  },
+  trend: {
+    title: 'Last 28 days',
+    caption: 'Minutes as bars, calm as a line',
+    minutesAxis: 'Minutes',
+    calmAxis: 'Calm',
+    today: 'Today',
+    empty: 'Your minutes and calm ratings gather here.',
+    minutesSummary: (minutes: number, dayCount: number): string =>
+      `${formatCount(minutes, 'minute')} over ${formatCount(dayCount, 'day')}.`,
+    calmSummary: (calm: number): string => `Average calm ${calm.toFixed(1)} of 5.`,
+  },
+  calm: {
+    title: 'Calm and your baseline',
+    caption: 'Your own ratings, from 1 to 5',
+    baseline: 'Week 1 baseline',
+    recent: 'Lately, after week 1',
+    unrated: 'No ratings',
+  },
+  weeks: {
+    title: 'Your weeks',
+    caption: (target: number): string => `A week is kept at ${target} sessions`,
+    thisWeek: 'This week',
+    weekOf: (date: string): string => `Week of ${date}`,
+  },
+} as const;
