@@ -1,0 +1,175 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createEmitter, type Unsubscribe } from '@/lib/emitter';
+import type { SourceAvailability } from '@/lib/heart/heartSource';
+import {
+  createLiveConnection,
+  type LiveConnection,
+  type LiveSnapshot,
+} from '@/lib/heart/liveConnection';
+import { createTorchTimer } from '@/lib/heart/liveTorchTimer';
+import { createSimulatedSource } from '@/lib/heart/simulatedSource';
+import { logFailure, runDetached } from '@/lib/logger';
+import type { AppServices } from '@/lib/services';
+import type { LiveContext } from '@/lib/session/utteranceSelector';
+import type { FingertipStatus } from '@/lib/signal/fingertipStatus';
+import type { SourceKind } from '@/lib/sourceKind';
+
+export const DEVICE_SOURCE_KINDS = ['camera', 'watch', 'bluetooth'] as const;
+export type DeviceSourceKind = (typeof DEVICE_SOURCE_KINDS)[number];
+
+/** Heart values end in this store: nothing that is persisted reads them. */
+export type HeartState = LiveSnapshot & {
+  /** Null until the first check of that source has finished. */
+  availability: Record<SourceKind, SourceAvailability | null>;
+  source: SourceKind | null;
+  fingertip: FingertipStatus | null;
+  hasHeatWarning: boolean;
+  isTorchResting: boolean;
+  refreshAvailability: () => Promise<void>;
+  requestAccess: (kind: DeviceSourceKind) => Promise<void>;
+  openAccessSettings: (kind: DeviceSourceKind) => void;
+  selectSource: (kind: SourceKind | null) => void;
+  restartSource: () => void;
+  /** Restarts the coherence warm-up, and sets the breath that the simulated signal follows. */
+  beginMeasurement: (getLungVolume: () => number) => void;
+  setPaused: (isPaused: boolean) => void;
+  setTorchResting: (isTorchResting: boolean) => void;
+  dismissHeatWarning: () => void;
+  onBeat: (listener: () => void) => Unsubscribe;
+};
+
+export type HeartStore = StoreApi<HeartState>;
+
+const NO_SOURCE_STATE = {
+  source: null,
+  signal: 'off',
+  bpm: null,
+  coherence: { status: 'warmingUp' },
+  waveSegments: [],
+  fingertip: null,
+  hasHeatWarning: false,
+  isTorchResting: false,
+} satisfies Partial<HeartState>;
+
+export function isSourceReady({ source, signal, fingertip }: HeartState): boolean {
+  if (source === 'simulated') return true;
+  return signal === 'live' && (source !== 'camera' || fingertip?.gateRemainingMs === 0);
+}
+
+export function getLiveContext({
+  source,
+  signal,
+  coherence,
+  hasHeatWarning,
+}: HeartState): LiveContext {
+  const isOwnHeartShown = signal === 'live' && source !== 'simulated';
+  const isMeasured = isOwnHeartShown && coherence.status === 'ready' && !coherence.isEstimate;
+  const lossWarning = signal === 'lost' || signal === 'failed' ? 'signalLost' : null;
+  return {
+    isOwnHeartShown,
+    measuredBand: isMeasured ? coherence.band : null,
+    signalWarning: signal === 'weak' ? 'adjustFinger' : lossWarning,
+    hasHeatWarning,
+  };
+}
+
+export function createHeartStore({
+  clock,
+  heartSources,
+  lifecycle,
+  system,
+}: Pick<AppServices, 'clock' | 'heartSources' | 'lifecycle' | 'system'>): HeartStore {
+  const beats = createEmitter();
+  const torchTimer = createTorchTimer(clock);
+  let getPacedLungVolume = (): number => 0;
+  const simulated = createSimulatedSource({ clock, getLungVolume: () => getPacedLungVolume() });
+  const sources = { ...heartSources, simulated };
+  let connection: LiveConnection | null = null;
+  let isSessionPaused = false;
+
+  return createStore<HeartState>((set, get) => {
+    function setAvailability(kind: SourceKind, availability: SourceAvailability): void {
+      set({ availability: { ...get().availability, [kind]: availability } });
+    }
+
+    async function queryAvailability(
+      kind: DeviceSourceKind,
+      method: 'getAvailability' | 'requestAccess'
+    ): Promise<void> {
+      try {
+        setAvailability(kind, await sources[kind][method]());
+      } catch (error) {
+        logFailure(`${kind} ${method}`, error);
+        setAvailability(kind, 'unsupported');
+      }
+    }
+
+    function syncConnection(): void {
+      const shouldRun = lifecycle.isForeground() && !isSessionPaused && !get().isTorchResting;
+      torchTimer.setTorchOn(shouldRun && get().source === 'camera');
+      connection?.setRunning(shouldRun);
+    }
+
+    function openConnection(kind: SourceKind): LiveConnection {
+      return createLiveConnection(clock, kind, sources[kind], {
+        onSnapshot: (snapshot) =>
+          set({
+            ...snapshot,
+            hasHeatWarning: snapshot.signal !== 'failed' && torchTimer.isWarningDue(),
+          }),
+        onBeat: beats.emit,
+        onFingertip: (fingertip) => set({ fingertip }),
+        onBlocker: (blocker) => setAvailability(kind, blocker),
+      });
+    }
+
+    lifecycle.onForegroundChange(syncConnection);
+
+    return {
+      ...NO_SOURCE_STATE,
+      availability: { camera: null, watch: null, bluetooth: null, simulated: 'available' },
+      async refreshAvailability() {
+        await Promise.all(
+          DEVICE_SOURCE_KINDS.map((kind) => queryAvailability(kind, 'getAvailability'))
+        );
+      },
+      requestAccess: (kind) => queryAvailability(kind, 'requestAccess'),
+      openAccessSettings(kind) {
+        const opening =
+          kind === 'watch' ? sources.watch.openAccessSettings() : system.openSettings();
+        runDetached(`${kind} openAccessSettings`, opening);
+      },
+      selectSource(kind) {
+        if (kind === get().source) return;
+        connection?.setRunning(false);
+        connection = kind && openConnection(kind);
+        connection?.restartWarmUp();
+        set({ ...NO_SOURCE_STATE, source: kind });
+        syncConnection();
+      },
+      restartSource() {
+        connection?.setRunning(false);
+        syncConnection();
+      },
+      beginMeasurement(getLungVolume) {
+        getPacedLungVolume = getLungVolume;
+        connection?.restartWarmUp();
+      },
+      setPaused(isPaused) {
+        isSessionPaused = isPaused;
+        syncConnection();
+      },
+      setTorchResting(isTorchResting) {
+        set({ isTorchResting });
+        torchTimer.restartCount();
+        syncConnection();
+      },
+      dismissHeatWarning() {
+        torchTimer.restartCount();
+        set({ hasHeatWarning: false });
+      },
+      onBeat: beats.subscribe,
+    };
+  });
+}
