@@ -1,0 +1,13 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+
+import { TabBar } from '@/components/frame/TabBar';
+
+export default function TabsLayout(): ReactElement {
+  return (
+    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      {/* The first screen is where the app opens and where Back leads. TabBar sets the order. */}
+      <Tabs.Screen name="index" />
+    </Tabs>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { TabHeaderBar } from '@/components/frame/HeaderBar';
+import { Page } from '@/components/frame/Page';
+import { HomeStats } from '@/components/home/HomeStats';
+import { RecoveryCard } from '@/components/home/RecoveryCard';
+import { TodayCard } from '@/components/home/TodayCard';
+import { Panel } from '@/components/ui/Panel';
+import { PanelHeader } from '@/components/ui/PanelHeader';
+import { PillButton } from '@/components/ui/PillButton';
+import { commonStrings } from '@/content/strings/common';
+import { homeStrings } from '@/content/strings/home';
+import { problemStrings } from '@/content/strings/problem';
+import { useAppStore } from '@/hooks/useRuntime';
+
+export default function HomeScreen(): ReactElement {
+  const checkpoint = useAppStore('practice', (state) => state.checkpoint);
+  const skippedRecordCount = useAppStore('storage', (state) => state.skippedRecordCount);
+  const startQuickReset = useAppStore('session', (state) => state.startQuickReset);
+
+  return (
+    <Page hasBottomBar header={<TabHeaderBar title={commonStrings.appName} />}>
+      {checkpoint && <RecoveryCard checkpoint={checkpoint} />}
+      <TodayCard canStart={!checkpoint} />
+      <HomeStats />
+      <Panel>
+        <PanelHeader
+          icon="leaf"
+          color="breath"
+          title={homeStrings.spikeTitle}
+          caption={homeStrings.spikeCaption}
+        />
+        <PillButton label={commonStrings.quickReset} onPress={startQuickReset} />
+      </Panel>
+      {skippedRecordCount > 0 && (
+        <Panel outline="warning">
+          <PanelHeader
+            icon="alert"
+            color="warning"
+            title={problemStrings.skippedTitle}
+            caption={problemStrings.skippedMessage(skippedRecordCount)}
+          />
+        </Panel>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { TabHeaderBar } from '@/components/frame/HeaderBar';
+import { Page } from '@/components/frame/Page';
+import { CalmCard } from '@/components/progress/CalmCard';
+import { GridCard } from '@/components/progress/GridCard';
+import { StreakTiles } from '@/components/progress/StreakTiles';
+import { TrendCard } from '@/components/progress/TrendCard';
+import { WeeksCard } from '@/components/progress/WeeksCard';
+import { commonStrings } from '@/content/strings/common';
+import { useHistory } from '@/hooks/useHistory';
+import { getProgramPosition } from '@/lib/program/programPosition';
+
+export default function ProgressScreen(): ReactElement {
+  const history = useHistory();
+  return (
+    <Page hasBottomBar header={<TabHeaderBar title={commonStrings.tabs.progress} />}>
+      <StreakTiles {...history} />
+      <GridCard {...history} />
+      {getProgramPosition(history.logs).mode === 'maintenance' && <WeeksCard {...history} />}
+      <TrendCard {...history} />
+      <CalmCard logs={history.logs} />
+    </Page>
+  );
+}

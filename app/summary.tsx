@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+
+import { openHelp } from '@/components/frame/HeaderBar';
+import { Page } from '@/components/frame/Page';
+import { CalmRating } from '@/components/summary/CalmRating';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { PageIntro } from '@/components/ui/PageIntro';
+import { PillButton } from '@/components/ui/PillButton';
+import { StatTiles } from '@/components/ui/StatTiles';
+import { commonStrings } from '@/content/strings/common';
+import { summaryStrings as strings } from '@/content/strings/summary';
+import { useBackPress } from '@/hooks/useBackPress';
+import { useAppStore } from '@/hooks/useRuntime';
+import { createSessionLog } from '@/lib/session/completion';
+
+export default function SummaryScreen(): ReactElement | null {
+  const { endedSession, rateCalm, saveSummary } = useAppStore('summary', (state) => state);
+  useBackPress(saveSummary);
+  if (!endedSession) return null;
+
+  const { completed, dayNumber, minutes, phasesCompleted, calm } = createSessionLog(endedSession);
+  const phaseCount = endedSession.practisedMsByPhase.length;
+  return (
+    <Page
+      footer={<PillButton variant="primary" label={commonStrings.save} onPress={saveSummary} />}
+    >
+      {completed ? (
+        <PageIntro
+          graphic={<IconBadge isLarge icon="checkmark" color="success" />}
+          title={strings.completedTitle(dayNumber)}
+          message={strings.completedMessage}
+          onHelp={openHelp}
+        />
+      ) : (
+        <PageIntro
+          graphic={<IconBadge isLarge icon="leaf-outline" color="breath" />}
+          title={strings.sessionEnded}
+          message={strings.incompleteMessage}
+          onHelp={openHelp}
+        />
+      )}
+      <StatTiles
+        stats={[
+          {
+            icon: 'time',
+            color: 'breath',
+            value: commonStrings.minutes(minutes),
+            label: strings.practised,
+          },
+          {
+            icon: 'layers',
+            color: 'visualize',
+            value: commonStrings.countOfTotal(phasesCompleted, phaseCount),
+            label: strings.phases,
+          },
+        ]}
+      />
+      <CalmRating value={calm} onChange={rateCalm} />
+    </Page>
+  );
+}

@@ -1,0 +1,108 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { openSourceCheck } from '@/components/home/TodayCard';
+import { AppText } from '@/components/ui/AppText';
+import { EmptyBox } from '@/components/ui/EmptyBox';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { Panel } from '@/components/ui/Panel';
+import { PanelHeader } from '@/components/ui/PanelHeader';
+import { Touchable } from '@/components/ui/Touchable';
+import { BAR_INSET, OUTLINE_WIDTH, SPACE, TOUCH_TARGET_SIZE } from '@/constants/metrics';
+import { commonStrings } from '@/content/strings/common';
+import { progressStrings } from '@/content/strings/progress';
+import type { History } from '@/hooks/useHistory';
+import { formatWeekdayDate } from '@/lib/format';
+import { DAYS_PER_WEEK, type LocalDate } from '@/lib/localDate';
+import { clampValue } from '@/lib/math';
+import { getGridCells, GRID_CELL_STATES, GRID_ROW_COUNT } from '@/lib/program/grid';
+import { getProgramPosition } from '@/lib/program/programPosition';
+
+import { DateSessionsDialog } from './DateSessionsDialog';
+import { GridTile } from './GridTile';
+
+const strings = progressStrings.grid;
+const CELL_PADDING = 3;
+const WEEK_ROW_WIDTH = DAYS_PER_WEEK * TOUCH_TARGET_SIZE + 2 * Math.ceil(OUTLINE_WIDTH);
+
+type GridLayout = { columnCount: number; panelMargin: number; gridMargin: number };
+
+/** Keeps each cell a full touch target by giving up padding, then the gutter, then columns. */
+function getGridLayout(windowWidth: number): GridLayout {
+  const spareWidth = (windowWidth - WEEK_ROW_WIDTH) / 2;
+  if (spareWidth < BAR_INSET)
+    return { columnCount: GRID_ROW_COUNT, panelMargin: 0, gridMargin: -CELL_PADDING };
+  const gutter = spareWidth < SPACE.md + CELL_PADDING ? BAR_INSET : SPACE.md;
+  return {
+    columnCount: DAYS_PER_WEEK,
+    panelMargin: gutter - SPACE.md,
+    gridMargin: clampValue(spareWidth - gutter - SPACE.md, -SPACE.md, -CELL_PADDING),
+  };
+}
+
+export function GridCard({ logs, today }: History): ReactElement {
+  const [openDate, setOpenDate] = useState<LocalDate | null>(null);
+  const { columnCount, panelMargin, gridMargin } = getGridLayout(useWindowDimensions().width);
+  const cells = getGridCells(logs, today);
+  const { currentDay } = getProgramPosition(logs);
+  const isMaintenance = currentDay === null;
+  const stateLabels = isMaintenance
+    ? { ...strings.states, missed: strings.restDay }
+    : strings.states;
+  const doneCount = isMaintenance
+    ? cells.filter((cell) => cell.state === 'done').length
+    : currentDay - 1;
+
+  return (
+    <Panel style={{ marginHorizontal: panelMargin }}>
+      <PanelHeader
+        icon="grid"
+        color="accent"
+        title={isMaintenance ? strings.maintenanceTitle : strings.title}
+        caption={strings.doneCount(doneCount)}
+      />
+      <View testID="progress-grid" style={[styles.grid, { marginHorizontal: gridMargin }]}>
+        {cells.map(({ date, ...cell }) => (
+          <Touchable
+            key={date}
+            aria-label={[
+              formatWeekdayDate(date),
+              stateLabels[cell.state],
+              ...(cell.state === 'done' ? [commonStrings.sessionName(cell.dayNumber)] : []),
+            ].join(', ')}
+            onPress={() => setOpenDate(date)}
+            style={[styles.cell, { flexBasis: `${Math.floor(99 / columnCount)}%` }]}
+          >
+            <GridTile {...cell} dayNumber={cell.state === 'today' ? currentDay : cell.dayNumber} />
+          </Touchable>
+        ))}
+      </View>
+      <View aria-hidden style={[layoutStyles.wrapRow, styles.legend]}>
+        {GRID_CELL_STATES.map((state) => (
+          <View key={state} style={layoutStyles.tightRow}>
+            <GridTile isSwatch state={state} isToday={state === 'today'} dayNumber={null} />
+            <AppText variant="caption" color="textSecondary">
+              {stateLabels[state]}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      {logs.length === 0 && (
+        <EmptyBox
+          icon="sparkles-outline"
+          message={strings.empty}
+          action={{ label: strings.start, onPress: openSourceCheck }}
+        />
+      )}
+      {openDate !== null && (
+        <DateSessionsDialog date={openDate} logs={logs} onClose={() => setOpenDate(null)} />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { flexGrow: 1, padding: CELL_PADDING },
+  legend: { justifyContent: 'space-between' },
+});
