@@ -1,14 +1,15 @@
 import type { Scope } from '@/lib/heart/scope';
 import { computeChannelMeans, type ChannelMeans } from '@/lib/signal/channelMeans';
 
-/** The browser scales frames to this size off the main thread. */
+/** The format requested from the browser. A small frame is enough for channel means. */
 export const WEBCAM_FORMAT = { width: 64, height: 48, frameRate: 30 } as const;
 
-/** Frames that the browser queues while the main thread is busy. */
-const MAX_QUEUED_FRAME_COUNT = 60;
+/** Frames that the browser queues while the worker is busy. */
+const MAX_QUEUED_FRAME_COUNT = 10;
 
 type MeansListener = (means: ChannelMeans, captureTimeMs: number) => void;
 type RgbaImage = { data: Uint8Array | Uint8ClampedArray; width: number; height: number };
+type CopiedFrame = { data: Uint8Array; init: VideoFrameBufferInit };
 type ImageListener = (image: RgbaImage, captureTimeMs: number) => void;
 
 /** Chromium only, and absent from TypeScript's DOM types. */
@@ -17,28 +18,61 @@ declare const MediaStreamTrackProcessor: new (options: {
   maxBufferSize: number;
 }) => { readable: ReadableStream<VideoFrame> };
 
-/** Reads from a queue, so a busy main thread delays frames without losing them. */
-async function readQueuedFrames(
+/** Receives a stream of `VideoFrame`s, and posts each one back as a `CopiedFrame`. */
+const COPY_WORKER_SOURCE = `
+onmessage = async ({ data: frames }) => {
+  try {
+    for await (const frame of frames) {
+      const { format, timestamp, colorSpace, visibleRect } = frame;
+      const data = new Uint8Array(frame.allocationSize());
+      await frame.copyTo(data).finally(() => frame.close());
+      const size = { codedWidth: visibleRect.width, codedHeight: visibleRect.height };
+      const init = { ...size, format, timestamp, colorSpace: colorSpace.toJSON() };
+      postMessage({ data, init }, [data.buffer]);
+    }
+  } catch (error) {
+    reportError(error);
+  }
+};`;
+
+/** Runs on the main thread, because in a worker the conversion stalls while the page is busy. */
+async function convertFrame(copy: CopiedFrame, onImage: ImageListener): Promise<void> {
+  const { codedWidth: width, codedHeight: height, timestamp } = copy.init;
+  const frame = new VideoFrame(copy.data, copy.init);
+  const data = new Uint8Array(width * height * 4);
+  await frame.copyTo(data, { format: 'RGBA' }).finally(() => frame.close());
+  onImage({ data, width, height }, timestamp / 1000);
+}
+
+/**
+ * The camera drops frames while more than a few are open. A worker closes each one promptly, so a
+ * busy main thread delays frames without losing them.
+ */
+function readFramesInWorker(
   track: MediaStreamTrack,
   scope: Scope,
   onImage: ImageListener
 ): Promise<void> {
-  const processor = new MediaStreamTrackProcessor({ track, maxBufferSize: MAX_QUEUED_FRAME_COUNT });
-  const reader = processor.readable.getReader();
-  let data = new Uint8Array(0);
-  while (scope.isOpen()) {
-    const { value: frame } = await reader.read();
-    if (!frame) return;
-    try {
-      const { width, height } = frame.visibleRect ?? WEBCAM_FORMAT;
-      if (data.length !== width * height * 4) data = new Uint8Array(width * height * 4);
-      await frame.copyTo(data, { format: 'RGBA' });
-      onImage({ data, width, height }, frame.timestamp / 1000);
-    } finally {
-      frame.close();
-    }
-  }
-  await reader.cancel();
+  return new Promise((resolve, reject) => {
+    const { readable } = new MediaStreamTrackProcessor({
+      track,
+      maxBufferSize: MAX_QUEUED_FRAME_COUNT,
+    });
+    const workerUrl = URL.createObjectURL(
+      new Blob([COPY_WORKER_SOURCE], { type: 'text/javascript' })
+    );
+    const worker = new Worker(workerUrl);
+    worker.onmessage = ({ data }: MessageEvent<CopiedFrame>) => {
+      convertFrame(data, onImage).catch(reject);
+    };
+    worker.onerror = () => reject(new Error('The frame copy worker failed'));
+    worker.postMessage(readable, [readable]);
+    scope.addCleanup(() => {
+      worker.terminate();
+      URL.revokeObjectURL(workerUrl);
+      resolve();
+    });
+  });
 }
 
 /** Reads each frame that a video element presents. Frames are lost while the page is busy. */
@@ -77,7 +111,7 @@ export function readTrackFrames(
   onMeans: MeansListener
 ): Promise<void> {
   const readFrames =
-    typeof MediaStreamTrackProcessor === 'undefined' ? readPresentedFrames : readQueuedFrames;
+    typeof MediaStreamTrackProcessor === 'undefined' ? readPresentedFrames : readFramesInWorker;
   return readFrames(track, scope, ({ data, width, height }, captureTimeMs) => {
     const means = computeChannelMeans(data, {
       width,
