@@ -21,6 +21,7 @@ export default function SourceCheckScreen(): ReactElement {
     'heart',
     (state) => state.source === selectedKind && isSourceReady(state)
   );
+  const kinds = [preferredSource, ...SOURCE_KINDS.filter((kind) => kind !== preferredSource)];
   useSourcePreview(selectedKind);
 
   return (
@@ -43,7 +44,7 @@ export default function SourceCheckScreen(): ReactElement {
       }
     >
       <View role="radiogroup" aria-label={strings.title} style={styles.sources}>
-        {SOURCE_KINDS.map((kind) => (
+        {kinds.map((kind) => (
           <SourceCard
             key={kind}
             kind={kind}

@@ -1,8 +1,10 @@
 export const DARK_PALETTE = {
   pageTop: '#020818',
   pageBottom: '#07204D',
+  /** `pageBottom` under the backdrop's three waves. */
+  pageEdge: '#0E2B5C',
   card: 'rgba(40,49,84,0.78)',
-  cardHighlight: 'rgba(255,255,255,0.05)',
+  cardHighlight: 'rgba(255,255,255,0.035)',
   /** Row groups, inputs and tracks inside a card. */
   inset: 'rgba(255,255,255,0.07)',
   separator: 'rgba(255,255,255,0.14)',
@@ -12,6 +14,8 @@ export const DARK_PALETTE = {
   textSecondary: '#B4BBD0',
   border: '#7280AB',
   accent: '#5AA7FF',
+  /** Dark enough for the white check mark. */
+  checkboxFill: '#2F80ED',
   success: '#00E58A',
   warning: '#FFB300',
   error: '#FF7A8E',
@@ -26,6 +30,7 @@ export type Palette = typeof DARK_PALETTE;
 export const LIGHT_PALETTE: Palette = {
   pageTop: '#E9EFF8',
   pageBottom: '#DCE7F7',
+  pageEdge: '#CDDBF4',
   card: 'rgba(255,255,255,0.86)',
   cardHighlight: 'rgba(255,255,255,0.7)',
   inset: 'rgba(27,52,100,0.07)',
@@ -36,6 +41,7 @@ export const LIGHT_PALETTE: Palette = {
   textSecondary: '#535D6B',
   border: '#6B7C97',
   accent: '#1F56D0',
+  checkboxFill: '#1F56D0',
   success: '#126A48',
   warning: '#85540F',
   error: '#B02F2F',

@@ -19,17 +19,18 @@ export function createBrowserSystem(): SystemService {
       location.assign(url);
     },
     getRegionCode: () => navigator.language.match(/-([A-Z]{2})\b/)?.[1] ?? null,
+    // Escape stands in for Android's Back button. An open dialog handles the key itself.
     interceptBackPress(listener) {
-      function handleNavigation(event: NavigateEvent): void {
-        if (event.navigationType !== 'traverse' || !event.userInitiated) return;
-        event.preventDefault();
+      function handleKey(event: KeyboardEvent): void {
+        if (event.key !== 'Escape' || document.querySelector('[aria-modal]')) return;
+        event.stopPropagation();
         listener();
       }
-      navigation.addEventListener('navigate', handleNavigation);
-      return () => navigation.removeEventListener('navigate', handleNavigation);
+      addEventListener('keyup', handleKey, { capture: true });
+      return () => removeEventListener('keyup', handleKey, { capture: true });
     },
     announceMessage(message) {
-      liveRegion.ariaLabel = message;
+      liveRegion.dataset.message = message;
     },
   };
 }

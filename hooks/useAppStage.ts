@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 
 import { useAppStore } from './useRuntime';
 
@@ -31,5 +31,11 @@ export function useAppStage(): AppStage {
 /** Returns to the previous screen, or to the stage's first screen when there is none. */
 export function useGoBack(): () => void {
   const stage = useAppStage();
-  return () => (router.canGoBack() ? router.back() : router.replace(STAGE_PATHS[stage]));
+  const navigation = useNavigation();
+  return () => {
+    // The second tap of a double tap finds the screen already unfocused.
+    if (!navigation.isFocused()) return;
+    if (navigation.canGoBack()) navigation.goBack();
+    else router.replace(STAGE_PATHS[stage]);
+  };
 }

@@ -20,7 +20,7 @@ type ListedScript = Pick<Script, 'id' | 'title' | 'body'>;
 type ScriptSection = { key: string; header: PanelHeaderProps; data: ListedScript[] };
 
 /** More than one line of the widest layout holds. */
-const PREVIEW_LENGTH = 160;
+const PREVIEW_LENGTH = 110;
 
 const CREATE_ACTION: PillButtonProps = {
   icon: 'add',
@@ -37,7 +37,6 @@ function renderScript({
     <GroupedRow isFirst={index === 0} isLast={index === section.data.length - 1} isStandalone>
       <ListRow
         isPreview
-        aria-label={item.title}
         color={section.header.color}
         title={item.title}
         caption={item.body.slice(0, PREVIEW_LENGTH)}

@@ -31,7 +31,7 @@ export const Backdrop = memo(function Backdrop(): ReactElement {
           r={232}
           fill="none"
           stroke={palette.accent}
-          strokeOpacity={0.03}
+          strokeOpacity={0.02}
           strokeWidth={36}
         />
         <Circle
@@ -44,7 +44,7 @@ export const Backdrop = memo(function Backdrop(): ReactElement {
           strokeWidth={1.5}
         />
         {WAVE_PATHS.map((path) => (
-          <Path key={path} d={path} fill={palette.accent} fillOpacity={0.04} />
+          <Path key={path} d={path} fill={palette.accent} fillOpacity={0.028} />
         ))}
       </Svg>
     </View>

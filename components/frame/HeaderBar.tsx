@@ -25,13 +25,16 @@ export function BarTitle({ title }: { title: string }): ReactElement {
   );
 }
 
+function BackAction(): ReactElement {
+  return <IconAction icon="chevron-back" label={commonStrings.back} onPress={useGoBack()} />;
+}
+
 type HeaderBarProps = { title: string; hasBack?: boolean; children?: ReactNode };
 
 export function HeaderBar({ title, hasBack = false, children }: HeaderBarProps): ReactElement {
-  const goBack = useGoBack();
   return (
     <FloatingBar edge="top" style={[styles.bar, !hasBack && styles.withoutBack]}>
-      {hasBack && <IconAction icon="chevron-back" label={commonStrings.back} onPress={goBack} />}
+      {hasBack && <BackAction />}
       <BarTitle title={title} />
       {children}
     </FloatingBar>

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconAction } from '@/components/ui/IconAction';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { PhaseVisual } from '@/components/visuals/PhaseVisual';
+import { SPACE } from '@/constants/metrics';
 import { TEXT_VARIANTS, type TextVariant } from '@/constants/typography';
 import { playerStrings } from '@/content/strings/player';
 import { useAppearance } from '@/hooks/useAppearance';
@@ -29,7 +30,7 @@ type PlayerStageProps = { session: ActiveSession; onCloseEyes?: () => void };
 
 /** The phase's visual with the breath step on it, and the caption below. */
 export function PlayerStage({ session, onCloseEyes }: PlayerStageProps): ReactElement {
-  const { textScale } = useAppearance();
+  const { textScale, isShort } = useAppearance();
   const [size, setSize] = useState(MIN_VISUAL_SIZE);
   const motion = useSessionMotion(session.plan, session.progress);
   const { phase, stepLabel, isPaused } = getSessionDisplay(session);
@@ -64,7 +65,9 @@ export function PlayerStage({ session, onCloseEyes }: PlayerStageProps): ReactEl
         )}
       </View>
       {phase.kind === 'reset' && <ResetSteps activeStep={resetStep} />}
-      <View style={[styles.caption, { minHeight: captionHeight }]}>
+      <View
+        style={[styles.caption, { minHeight: captionHeight, marginBottom: isShort ? 0 : SPACE.sm }]}
+      >
         <AppText testID="caption" color="textSecondary" isCentered>
           {isPaused ? playerStrings.pausedMessage : session.caption}
         </AppText>

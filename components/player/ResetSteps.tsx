@@ -6,7 +6,6 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { SPACE } from '@/constants/metrics';
 import { playerStrings } from '@/content/strings/player';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { RESET_STEPS, type ResetStep } from '@/lib/session/guidanceSchedule';
 
 export const ResetSteps = memo(function ResetSteps({
@@ -14,7 +13,6 @@ export const ResetSteps = memo(function ResetSteps({
 }: {
   activeStep: ResetStep;
 }): ReactElement {
-  useAnnouncement(playerStrings.resetSteps[activeStep]);
   return (
     <View style={[layoutStyles.wrapRow, styles.steps]}>
       {RESET_STEPS.map((step) =>

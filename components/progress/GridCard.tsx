@@ -15,7 +15,7 @@ import type { History } from '@/hooks/useHistory';
 import { formatWeekdayDate } from '@/lib/format';
 import { DAYS_PER_WEEK, type LocalDate } from '@/lib/localDate';
 import { clampValue } from '@/lib/math';
-import { getGridCells, GRID_CELL_STATES, GRID_ROW_COUNT } from '@/lib/program/grid';
+import { getGridCells, GRID_CELL_STATES, GRID_ROW_COUNT, type GridCell } from '@/lib/program/grid';
 import { getProgramPosition } from '@/lib/program/programPosition';
 
 import { DateSessionsDialog } from './DateSessionsDialog';
@@ -40,6 +40,13 @@ function getGridLayout(windowWidth: number): GridLayout {
   };
 }
 
+function describeCell({ date, dayNumber }: GridCell, stateLabel: string): string {
+  const description = `${formatWeekdayDate(date)}, ${stateLabel}`;
+  return dayNumber === null
+    ? description
+    : `${description}, ${commonStrings.sessionName(dayNumber)}`;
+}
+
 export function GridCard({ logs, today }: History): ReactElement {
   const [openDate, setOpenDate] = useState<LocalDate | null>(null);
   const { columnCount, panelMargin, gridMargin } = getGridLayout(useWindowDimensions().width);
@@ -62,18 +69,14 @@ export function GridCard({ logs, today }: History): ReactElement {
         caption={strings.doneCount(doneCount)}
       />
       <View testID="progress-grid" style={[styles.grid, { marginHorizontal: gridMargin }]}>
-        {cells.map(({ date, ...cell }) => (
+        {cells.map((cell) => (
           <Touchable
-            key={date}
-            aria-label={[
-              formatWeekdayDate(date),
-              stateLabels[cell.state],
-              ...(cell.state === 'done' ? [commonStrings.sessionName(cell.dayNumber)] : []),
-            ].join(', ')}
-            onPress={() => setOpenDate(date)}
+            key={cell.date}
+            aria-label={describeCell(cell, stateLabels[cell.state])}
+            onPress={() => setOpenDate(cell.date)}
             style={[styles.cell, { flexBasis: `${Math.floor(99 / columnCount)}%` }]}
           >
-            <GridTile {...cell} dayNumber={cell.state === 'today' ? currentDay : cell.dayNumber} />
+            <GridTile {...cell} />
           </Touchable>
         ))}
       </View>

@@ -49,9 +49,7 @@ export function SourceCard({ kind, isSelected, onSelect }: SourceCardProps): Rea
         onPress={onSelect}
         style={[layoutStyles.row, styles.header]}
       >
-        <IconBadge
-          {...(isSelected ? { icon: 'checkmark', color: 'accent' } : SOURCE_BADGES[kind])}
-        />
+        <IconBadge {...SOURCE_BADGES[kind]} />
         <View style={[layoutStyles.fill, isNarrow ? styles.stacked : layoutStyles.spreadRow]}>
           <View style={layoutStyles.shrink}>
             <AppText variant="heading">{title}</AppText>

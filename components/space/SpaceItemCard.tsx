@@ -1,6 +1,6 @@
 import { Checkbox } from 'expo-checkbox';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -8,8 +8,7 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Panel } from '@/components/ui/Panel';
 import { PanelHeader } from '@/components/ui/PanelHeader';
 import { Touchable } from '@/components/ui/Touchable';
-import { CORNER, SPACE, TOUCH_TARGET_SIZE } from '@/constants/metrics';
-import { LIGHT_PALETTE } from '@/constants/palettes';
+import { SPACE, TOUCH_TARGET_SIZE } from '@/constants/metrics';
 import { spaceStrings } from '@/content/strings/space';
 import { useAppearance } from '@/hooks/useAppearance';
 import type { SpaceItem } from '@/lib/persistence/schemas';
@@ -21,8 +20,8 @@ const ITEM_BADGES = {
   plants: { icon: 'leaf', color: 'success' },
 } as const;
 
-/** The check mark is always white, so its fill is the darker accent in both themes. */
-const CHECKED_FILL = LIGHT_PALETTE.accent;
+const CHECKBOX_SIZE = 30;
+const HIT_SLOP = (TOUCH_TARGET_SIZE - CHECKBOX_SIZE) / 2;
 
 type SpaceItemCardProps = {
   item: SpaceItem;
@@ -42,17 +41,14 @@ export function SpaceItemCard({ item, isChecked, onChange }: SpaceItemCardProps)
         title={title}
         caption={action}
         trailing={
-          <View
-            style={[styles.outline, { borderColor: isChecked ? palette.accent : palette.border }]}
-          >
-            <Checkbox
-              aria-label={title}
-              value={isChecked}
-              onValueChange={onChange}
-              color={isChecked ? CHECKED_FILL : 'transparent'}
-              style={styles.checkbox}
-            />
-          </View>
+          <Checkbox
+            aria-label={title}
+            value={isChecked}
+            onValueChange={onChange}
+            color={isChecked ? palette.checkboxFill : palette.border}
+            hitSlop={HIT_SLOP}
+            style={styles.checkbox}
+          />
         }
       />
       <Touchable
@@ -73,8 +69,13 @@ export function SpaceItemCard({ item, isChecked, onChange }: SpaceItemCardProps)
 
 const styles = StyleSheet.create({
   panel: { gap: 0, paddingBottom: 0 },
-  outline: { borderWidth: 2, borderRadius: CORNER.md, overflow: 'hidden' },
-  checkbox: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE },
+  // The margin keeps the hit area inside the parent, where Android delivers touches.
+  checkbox: {
+    width: CHECKBOX_SIZE,
+    height: CHECKBOX_SIZE,
+    margin: HIT_SLOP,
+    borderRadius: SPACE.xs,
+  },
   noteToggle: { alignSelf: 'flex-start', marginTop: -SPACE.xxs, paddingLeft: 44 },
   note: { paddingBottom: SPACE.md },
 });

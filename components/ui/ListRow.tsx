@@ -10,7 +10,7 @@ import { Icon, type IconName } from './Icon';
 import { layoutStyles } from './layoutStyles';
 import { Touchable } from './Touchable';
 
-type ListRowProps = Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-label'> & {
+type ListRowProps = Pick<AccessibilityProps, 'role' | 'aria-checked'> & {
   title: string;
   color: ForegroundRole;
   caption?: string;

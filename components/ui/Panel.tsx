@@ -19,7 +19,9 @@ export function Panel({ outline, style, children, ...viewProps }: PanelProps): R
   const colors = {
     backgroundColor: palette.card,
     borderColor: palette[outline ?? 'border'],
-    boxShadow: `inset 1px 1px 0 ${palette.cardHighlight}`,
+    boxShadow: outline
+      ? `0 0 0 1px ${palette[outline]}`
+      : `inset 1px 1px 0 ${palette.cardHighlight}`,
   };
   return (
     <View style={[styles.panel, colors, style]} {...viewProps}>

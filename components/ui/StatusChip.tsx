@@ -2,13 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CORNER, SPACE } from '@/constants/metrics';
-import type { ForegroundRole } from '@/constants/palettes';
 import { useAppearance } from '@/hooks/useAppearance';
 import { applyAlpha } from '@/lib/color';
 
 import { AppText } from './AppText';
 
-export type StatusChipProps = { label: string; color: ForegroundRole };
+export type StatusChipProps = {
+  label: string;
+  color: 'textSecondary' | 'success' | 'warning' | 'reset';
+};
 
 export function StatusChip({ label, color }: StatusChipProps): ReactElement {
   const hue = useAppearance().palette[color];

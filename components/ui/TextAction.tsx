@@ -24,6 +24,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     maxWidth: '100%',
     paddingRight: SPACE.md,
-    marginVertical: -SPACE.xxs,
+    marginVertical: -SPACE.sm,
   },
 });

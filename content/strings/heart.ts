@@ -29,7 +29,7 @@ export const heartStrings = {
   },
   lostMessage: 'The pace carries on. The gauge returns with the signal.',
   weakTitle: 'Adjust your finger',
-  heatTitle: 'Time to rest your finger',
+  heatTitle: 'Rest your finger',
   heatMessage: 'The flash has been on for 10 minutes and can get hot.',
   restingTitle: 'The light is resting',
   restingMessage: 'Lift your finger. Your practice still counts.',
@@ -43,6 +43,6 @@ export const heartStrings = {
   },
   useSimulated: 'Use simulated',
   restLight: 'Rest the light',
-  keepLight: 'Keep it on',
+  keepLight: 'Not now',
   resumeLight: 'Turn the light on',
 } as const;

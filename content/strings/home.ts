@@ -7,7 +7,7 @@ export const homeStrings = {
   sessionsThisWeek: (count: number, target: number): string =>
     `${count} of ${target} sessions this week`,
   phaseMinutes: (minutes: number): string => `${minutes} min`,
-  start: (minutes: number): string => `Start session · ${minutes} min`,
+  start: (minutes: number): string => `Start session · ${minutes}\u00A0min`,
   practisedToday: 'You have practised today. The next session is here whenever you want it.',
   streak: 'Streak',
   sourceReady: 'Ready to check',

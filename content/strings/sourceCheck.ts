@@ -48,8 +48,8 @@ export const sourceCheckStrings = {
   sensorSilent: 'No readings. Check that your sensor is on, worn and nearby.',
   healthConnectNote: 'Watch readings come through Health Connect.',
   healthConnectActions: {
-    notInstalled: 'Install Health Connect',
-    updateRequired: 'Update Health Connect',
+    notInstalled: 'Install or update it',
+    updateRequired: 'Update it',
   },
   poweredOff: 'Turn on Bluetooth to use a sensor.',
   notPaired: 'Works with chest straps, armbands and watches that broadcast heart rate.',

@@ -79,3 +79,12 @@
     overflow: auto;
   }
 }
+
+#announcements {
+  position: fixed;
+  top: 0;
+  clip-path: inset(50%);
+}
+#announcements::before {
+  content: attr(data-message);
+}

@@ -1,6 +1,7 @@
 import { addCalendarDays, DAYS_PER_WEEK, getDayIndex, type LocalDate } from '@/lib/localDate';
 import type { SessionLog } from '@/lib/persistence/schemas';
 
+import { getProgramPosition } from './programPosition';
 import { PROGRAM_DAY_COUNT } from './programTypes';
 
 export const GRID_ROW_COUNT = PROGRAM_DAY_COUNT / DAYS_PER_WEEK;
@@ -12,7 +13,7 @@ export type GridCell = {
   date: LocalDate;
   state: GridCellState;
   isToday: boolean;
-  /** The latest program day completed on `date`, if any. */
+  /** The latest program day completed on `date`, or the day that is due in state `today`. */
   dayNumber: number | null;
 };
 
@@ -38,11 +39,13 @@ export function getGridCells(logs: readonly SessionLog[], today: LocalDate): Gri
     const date = addCalendarDays(startDate, offset);
     const dateLogs = visibleLogs.filter((log) => log.localDate === date);
     const dayNumbers = dateLogs.flatMap((log) => log.dayNumber ?? []);
+    const state = getCellState(date, today, dateLogs.length > 0);
+    const dueDayNumber = state === 'today' ? getProgramPosition(logs).currentDay : null;
     return {
       date,
-      state: getCellState(date, today, dateLogs.length > 0),
+      state,
       isToday: date === today,
-      dayNumber: dayNumbers.length > 0 ? Math.max(...dayNumbers) : null,
+      dayNumber: dayNumbers.length > 0 ? Math.max(...dayNumbers) : dueDayNumber,
     };
   });
 }
