@@ -1,13 +1,15 @@
-import type { GuidanceLine, SessionContent } from '@/lib/program/programTypes';
+import type { GuidanceLine, PhaseKind, SessionContent } from '@/lib/program/programTypes';
 import { getGuidanceLines } from '@/lib/program/sessionContent';
 import { estimateSpeechMs } from '@/lib/speech/speechDuration';
 
-import { getNextCycleStartMs, type SessionPlan } from './sessionPlan';
+import { getNextCycleStartMs, getPhaseIndex, type SessionPlan } from './sessionPlan';
 
 const COUNTED_BREATH_COUNT = 3;
 const CLOSING_BREATH_COUNT = 2;
 /** The shortest gap between two lines that has room for a band line in its middle. */
 const MIN_BAND_SLOT_GAP_MS = 50_000;
+/** In the other phases a band line would interrupt a memory that the user is holding. */
+const BAND_LINE_PHASES: readonly PhaseKind[] = ['breath', 'visualize'];
 
 export const RESET_STEPS = ['notice', 'dontFeed', 'letPass'] as const;
 export type ResetStep = (typeof RESET_STEPS)[number];
@@ -86,9 +88,10 @@ export function createDailySchedule(
     return lines.map((line, index) => ({ ...line, resetStep: RESET_STEP_BY_LINE[index] }));
   });
 
-  const bandSlotsMs = phaseLines.slice(0, -1).flatMap(({ atMs, resetStep }, index) => {
+  const bandSlotsMs = phaseLines.slice(0, -1).flatMap(({ atMs }, index) => {
+    const { kind } = plan.phases[getPhaseIndex(plan, atMs)];
     const nextAtMs = phaseLines[index + 1].atMs;
-    const hasRoom = !resetStep && nextAtMs - atMs >= MIN_BAND_SLOT_GAP_MS;
+    const hasRoom = BAND_LINE_PHASES.includes(kind) && nextAtMs - atMs >= MIN_BAND_SLOT_GAP_MS;
     return hasRoom ? [interpolateCycleStart(plan, atMs, nextAtMs, 0.5)] : [];
   });
 
