@@ -1,0 +1,192 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { redirectSystemPath } from '@/app/+native-intent';
+import { createNoFingerScene } from '@/dev/camera/noFingerScene';
+import { createFakeStorage } from '@/test/fakes/fakeStorage';
+
+import { pressControl, renderApp, runAndSettle } from './renderApp';
+
+function expectText(text: string | RegExp) {
+  expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('Welcome and Help give the numbers of the region, and lead to Home', async () => {
+  const app = await renderApp({ isFirstLaunch: true, isLaunchedByShortcut: true });
+  await pressControl(/Call 116 123/);
+  await pressControl('Help');
+  await pressControl('Change region');
+  await pressControl(/New Zealand/, 'radio');
+  await pressControl(/Text 1737/);
+  expect(app.system.openedUrls).toEqual(['tel:116123', 'sms:1737']);
+  await pressControl('Back');
+  await pressControl('I understand');
+  expectText('Day 1');
+  expect(app.speech.sentences).toEqual([]);
+});
+
+test('the camera gate opens, and a lifted finger offers the simulated signal', async () => {
+  const app = await renderApp();
+  await pressControl(/^Start session/);
+  await app.runSeconds(4);
+  expect(screen.getByRole('button', { name: 'Begin' })).toBeDisabled();
+  await app.runSeconds(12);
+  await pressControl('Begin');
+  expect([app.getPathname(), app.getHeart().signal]).toEqual(['/session', 'live']);
+  expectText('Warming up');
+
+  app.camera.setFrameGenerator(createNoFingerScene());
+  await app.runSeconds(14);
+  expectText('Adjust your finger');
+  await pressControl('Use simulated');
+  expectText('SIMULATED SIGNAL');
+  expect(app.camera.isTorchOn()).toBe(false);
+});
+
+test('day 28 passes through four phases, the summary and the completion screen', async () => {
+  const app = await renderApp({ completedCount: 27, settings: { preferredSource: 'simulated' } });
+  await pressControl(/^Start session/);
+  await pressControl('Begin');
+  await app.runSeconds(70);
+  for (const seconds of [300, 300, 240]) await app.skipSeconds(seconds);
+  expect(app.system.announcements).toEqual([
+    'Paced breathing',
+    'Heart focus',
+    'Reset drill',
+    'Warmth',
+  ]);
+
+  await pressControl('Eyes closed');
+  expectText('SIMULATED SIGNAL');
+  await app.skipSeconds(300);
+  await pressControl('Calm 5 of 5', 'radio');
+  await runAndSettle(app.system.pressBack);
+  expectText('28 days done');
+  await pressControl('Continue');
+  expectText('0/3');
+  expect(app.getPractice().sessionLogs.at(-1)).toMatchObject({ dayNumber: 28, calm: 5 });
+});
+
+test('Progress shows maintenance weeks and the sessions of a date', async () => {
+  await renderApp({ completedCount: 34 });
+  await pressControl('Progress', 'tab');
+  expectText('This week');
+  await pressControl(/, Done$/);
+  expectText(/Completed · /);
+});
+
+test('Space saves a check for today and expands its note', async () => {
+  const app = await renderApp();
+  await pressControl('Space', 'tab');
+  await pressControl('Sound', 'checkbox');
+  await pressControl('Why it helps: Sound');
+  expectText(/^Words and alerts/);
+  expect(app.stores.space.getState().checksByDate['2027-01-04']).toMatchObject({
+    sound: true,
+    light: false,
+  });
+});
+
+test('a draft survives Back and a Quick Reset, and playback stops in the background', async () => {
+  const app = await renderApp();
+  await pressControl('Scripts', 'tab');
+  await pressControl('New');
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Draft');
+  fireEvent.changeText(screen.getByLabelText('Body'), 'One. Two.');
+  await pressControl('Back');
+  await pressControl('Keep writing');
+  await runAndSettle(app.shortcuts.requestQuickReset);
+  expect(app.getPathname()).toBe('/quick-reset');
+  await app.runSeconds(61);
+  await pressControl('Save');
+
+  await pressControl(/^Draft/);
+  await pressControl('Play aloud');
+  expect(app.listActiveResources()).toEqual(['speech', 'wakeLock', 'audioFocus']);
+  await runAndSettle(() => app.lifecycle.setForeground(false));
+  expect(app.listActiveResources()).toEqual([]);
+});
+
+test('Settings changes each kind of value, and opens Privacy', async () => {
+  const app = await renderApp();
+  await pressControl('Settings', 'tab');
+  for (const name of ['No hold', 'Watch', 'Light', 'Largest']) await pressControl(name, 'radio');
+  for (const name of ['Tones', 'Count every breath', 'Remind me to practise'])
+    await pressControl(name, 'switch');
+  for (const name of ['Slower voice', 'Slower voice', 'Five minutes earlier', 'Preview voice'])
+    await pressControl(name);
+
+  expect(screen.getByRole('button', { name: 'Slower voice' })).toBeDisabled();
+  expect(app.getSpokenText()).toBe('This is how I sound.');
+  expect(app.reminders.getSchedule()).toMatchObject({ hour: 7, minute: 55 });
+  expect(app.stores.settings.getState().settings).toMatchObject({
+    breathPattern: 'noHold',
+    preferredSource: 'watch',
+    theme: 'light',
+    textSize: 'largest',
+    tonesOn: false,
+    spokenCount: 'everyBreath',
+    voiceRate: 0.8,
+  });
+  await pressControl(/^Privacy/);
+  expectText('Your heart is not recorded');
+  expect(app.listActiveResources()).toEqual([]);
+});
+
+test('a sensor is found, remembered and forgotten', async () => {
+  const app = await renderApp();
+  app.bluetooth.setMode('poweredOff');
+  await pressControl('Settings', 'tab');
+  await pressControl(/^Bluetooth sensor/);
+  await pressControl('Search for sensors');
+  expectText(/^Bluetooth is off/);
+
+  app.bluetooth.setMode('strap');
+  await pressControl('Search for sensors');
+  await app.runSeconds(1);
+  await pressControl(/^Fake heart sensor/);
+  expect(app.getHeart().availability.bluetooth).toBe('available');
+  await pressControl(/^Bluetooth sensor/);
+  await pressControl('Forget this sensor');
+  expect(app.getHeart().availability.bluetooth).toBe('notPaired');
+});
+
+test('a cold start from a shortcut opens Quick Reset, and Back ends it', async () => {
+  const app = await renderApp({ isLaunchedByShortcut: true });
+  expect(app.getPathname()).toBe('/quick-reset');
+  await runAndSettle(app.system.pressBack);
+  expect(app.getPathname()).toBe('/');
+  expect(app.getPractice().resetLogs).toMatchObject([{ completed: false }]);
+});
+
+test('the router follows no link', () => {
+  expect(redirectSystemPath({ path: 'evenswell://session', initial: true })).toBe('/');
+  expect(redirectSystemPath({ path: 'evenswell://settings', initial: false })).toBeNull();
+});
+
+test('unreadable storage blocks the app until a retry succeeds', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const storage = createFakeStorage();
+  storage.failReads();
+  await renderApp({ storage, isFirstLaunch: true });
+  expectText('Your data did not open');
+  expect(storage.writes).toEqual([]);
+  storage.clearFailures();
+  await pressControl('Try again');
+  expectText('I understand');
+});
+
+test('a render error shows the error screen, and retry returns to the app', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const app = await renderApp();
+  const getRegionCode = jest.spyOn(app.system, 'getRegionCode').mockImplementation(() => {
+    throw new Error('injected render failure');
+  });
+  await pressControl('Help');
+  expectText('Something went wrong');
+  getRegionCode.mockRestore();
+  await pressControl('Try again');
+  expect(screen.queryByText('Something went wrong')).toBeNull();
+  expect(screen.getByTestId('top-bar')).toBeOnTheScreen();
+});
