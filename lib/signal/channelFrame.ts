@@ -6,3 +6,7 @@ export type ChannelFrame = {
   green: number;
   blue: number;
 };
+
+export function hasFiniteChannels({ red, green, blue }: ChannelFrame): boolean {
+  return Number.isFinite(red + green + blue);
+}

@@ -1,6 +1,8 @@
 import FFT from 'fft.js';
 
-import { computeMean, computeSum } from '@/lib/math';
+import { computeMean } from '@/lib/math';
+
+import { computeDotProduct, computeRms } from './statistics';
 
 export const SAMPLE_RATE_HZ = 2;
 export const POINT_COUNT = 128;
@@ -28,9 +30,7 @@ function listBins(lowHz: number, highHz: number): number[] {
 function removeLinearTrend(values: readonly number[]): number[] {
   const mean = computeMean(values);
   const offsets = values.map((_, index) => index - (values.length - 1) / 2);
-  const slope =
-    computeSum(offsets.map((offset, index) => offset * values[index])) /
-    computeSum(offsets.map((offset) => offset * offset));
+  const slope = computeDotProduct(offsets, values) / computeDotProduct(offsets, offsets);
   return values.map((value, index) => value - mean - slope * offsets[index]);
 }
 
@@ -40,8 +40,7 @@ function removeLinearTrend(values: readonly number[]): number[] {
  */
 export function computeCoherenceRatio(values: readonly number[]): number | null {
   const detrended = removeLinearTrend(values);
-  const rms = Math.sqrt(computeMean(detrended.map((value) => value * value)));
-  if (rms < MIN_RELATIVE_RMS * computeMean(values)) return null;
+  if (computeRms(detrended) < MIN_RELATIVE_RMS * computeMean(values)) return null;
 
   const padded = new Float64Array(FFT_SIZE);
   padded.set(detrended.map((value, index) => value * HANN_WINDOW[index]));

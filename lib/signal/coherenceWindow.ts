@@ -1,7 +1,8 @@
 import { computeMedian, computeSum } from '@/lib/math';
 
 import { POINT_COUNT, SAMPLE_RATE_HZ } from './coherenceSpectrum';
-import { computeDifferences, type TimedValue } from './timeSeries';
+import { computeDifferences } from './statistics';
+import { interpolateValue, type TimedValue } from './timeSeries';
 
 export type Interpolation = 'linear' | 'hold';
 
@@ -46,8 +47,6 @@ export function resampleWindow(
     if (interpolation === 'hold' || t <= previous.t || index + 1 === series.length) {
       return previous.value;
     }
-    const next = series[index + 1];
-    const fraction = (t - previous.t) / (next.t - previous.t);
-    return previous.value + fraction * (next.value - previous.value);
+    return interpolateValue(previous, series[index + 1], t);
   });
 }

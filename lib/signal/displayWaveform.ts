@@ -1,6 +1,6 @@
 import { clampValue } from '@/lib/math';
 
-import { pushBounded } from './timeSeries';
+import { applyLowPass, pushBounded } from './timeSeries';
 
 const POINT_COUNT = 90;
 const POINT_SPACING_MS = 50;
@@ -8,13 +8,13 @@ const POINT_SPACING_MS = 50;
 const SMOOTHING_TIME_MS = 45;
 const BASELINE_TIME_MS = 400;
 /** Change in relative brightness that fills the trace while no pulse is established. */
-const FIXED_FULL_SCALE = 0.02;
+const FIXED_FULL_SCALE = 0.03;
 
 export const FLAT_WAVEFORM: readonly number[] = new Array<number>(POINT_COUNT).fill(0);
 
 export type DisplayWaveform = {
-  /** `level` is the brightness of the pulse channel, or null when no finger is present. */
-  pushLevel(level: number | null, elapsedMs: number): void;
+  /** Returns the band-passed `volume`. Null means that no finger is present, and clears the trace. */
+  pushVolume(volume: number | null, elapsedMs: number): number;
   /** Scales to the trace's own peak only if `hasPulse`, so that noise is never amplified. */
   getPoints(hasPulse: boolean): readonly number[];
 };
@@ -26,23 +26,24 @@ export function createDisplayWaveform(): DisplayWaveform {
   let previousValue = 0;
   let pendingMs = 0;
 
-  function pushLevel(level: number | null, elapsedMs: number): void {
-    if (level === null) {
+  function pushVolume(volume: number | null, elapsedMs: number): number {
+    if (volume === null) {
       if (filter) points.fill(0);
       filter = null;
       previousValue = 0;
-      return;
+      return 0;
     }
-    filter ??= { smoothed: level, baseline: level };
-    filter.smoothed += (level - filter.smoothed) * (1 - Math.exp(-elapsedMs / SMOOTHING_TIME_MS));
-    filter.baseline += (level - filter.baseline) * (1 - Math.exp(-elapsedMs / BASELINE_TIME_MS));
-    const value = (filter.baseline - filter.smoothed) / Math.max(1, filter.baseline);
+    filter ??= { smoothed: volume, baseline: volume };
+    filter.smoothed = applyLowPass(filter.smoothed, volume, elapsedMs, SMOOTHING_TIME_MS);
+    filter.baseline = applyLowPass(filter.baseline, filter.smoothed, elapsedMs, BASELINE_TIME_MS);
+    const value = filter.smoothed - filter.baseline;
     pendingMs += elapsedMs;
     while (pendingMs >= POINT_SPACING_MS) {
       pendingMs -= POINT_SPACING_MS;
       pushBounded(points, value + ((previousValue - value) * pendingMs) / elapsedMs, POINT_COUNT);
     }
     previousValue = value;
+    return value;
   }
 
   function getPoints(hasPulse: boolean): readonly number[] {
@@ -53,5 +54,5 @@ export function createDisplayWaveform(): DisplayWaveform {
     return points.map((point) => clampValue(point / fullScale, -1, 1));
   }
 
-  return { pushLevel, getPoints };
+  return { pushVolume, getPoints };
 }

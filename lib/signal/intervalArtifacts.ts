@@ -1,6 +1,7 @@
 import { clampValue, computeMedian } from '@/lib/math';
 
-import { computeDifferences, type TimedValue } from './timeSeries';
+import { computeDifferences } from './statistics';
+import type { TimedValue } from './timeSeries';
 
 /** A median of five follows any monotonic run and rejects the two intervals of one bad beat. */
 const MEDIAN_LENGTH = 5;

@@ -1,58 +1,57 @@
-import { computeMean, computeMedian } from '@/lib/math';
-
-import type { ChannelFrame } from './channelFrame';
+import { hasFiniteChannels, type ChannelFrame } from './channelFrame';
+import { createFrameClock, MAX_FRAME_GAP_MS } from './frameClock';
+import { computeRedShare, isDarkFrame } from './frameColour';
 import type { LiveSample } from './liveSample';
-import { pushBounded, removeBefore, type TimedValue } from './timeSeries';
+import { createPulsePipeline, type PulsePipeline } from './pulsePipeline';
+import { applyLowPass } from './timeSeries';
 
 export type PulseDetector = {
   /** Returns one sample for each beat that `frame` confirms. */
   pushFrame(frame: ChannelFrame): LiveSample[];
   /** From 0 to 1, as of the latest frame. It is 0 while no pulse is established. */
   getQuality(): number;
+  /** Returns the latest blood volume, or null where the signal is absent or has just restarted. */
+  getVolume(): number | null;
 };
 
-const SLOPE_SPAN_MS = 110;
-const HISTORY_MS = 4000;
-const REFRACTORY_MS = 300;
-const BEAT_TIMEOUT_MS = 2500;
-const MIN_SKEWNESS = 0.9;
+/** Red's share departs this far from its recent mean when a finger lifts or lands. */
+const MAX_RED_SHARE_CHANGE = 0.25;
+const RED_SHARE_TIME_MS = 1000;
 
-/** Reports the steepest point of each fall in red, while falls are steeper than rises. */
+/** Detects heartbeats in fingertip frames. docs/signal-processing.md describes the method. */
 export function createPulseDetector(): PulseDetector {
-  const levels: TimedValue[] = [];
-  const slopes: TimedValue[] = [];
-  const intervals: number[] = [];
-  let lastBeatMs = -Infinity;
-  let quality = 0;
+  const clock = createFrameClock();
+  let pipeline: PulsePipeline | null = null;
+  let volume: number | null = null;
+  let nowMs = 0;
+  /** Time since the last usable frame. */
+  let gapMs = 0;
+  let meanRedShare = 0;
 
-  function pushFrame({ timestampMs: t, red }: ChannelFrame): LiveSample[] {
-    if (!Number.isFinite(t + red)) return [];
-    if (t - lastBeatMs > BEAT_TIMEOUT_MS) quality = intervals.length = 0;
-    levels.push({ t, value: red });
-    removeBefore(levels, t - SLOPE_SPAN_MS);
-    slopes.push({ t, value: levels[0].value - red });
-    removeBefore(slopes, t - HISTORY_MS);
-    if (slopes.length < 3) return [];
-    const [before, peak, after] = slopes.slice(-3);
-    if (peak.value <= before.value || peak.value < after.value) return [];
-    const values = slopes.map(({ value }) => value);
-    if (peak.value < 0.6 * Math.max(...values) || t - lastBeatMs < REFRACTORY_MS) return [];
-    const skewness =
-      computeMean(values.map((value) => value ** 3)) /
-      computeMean(values.map((value) => value ** 2)) ** 1.5;
-    if (!(skewness > MIN_SKEWNESS)) return [];
+  function pushFrame(frame: ChannelFrame): LiveSample[] {
+    const elapsedMs = clock.advanceTo(frame.timestampMs);
+    if (elapsedMs === 0) return [];
+    nowMs = frame.timestampMs;
+    gapMs += elapsedMs;
+    if (gapMs >= MAX_FRAME_GAP_MS) {
+      pipeline = null;
+      volume = null;
+    }
+    if (!hasFiniteChannels(frame) || isDarkFrame(frame)) return [];
+    gapMs = 0;
 
-    const curvature = before.value - 2 * peak.value + after.value;
-    const beatMs = peak.t + ((t - peak.t) * (before.value - after.value)) / (2 * curvature);
-    const ibiMs = beatMs - lastBeatMs;
-    lastBeatMs = beatMs;
-    if (ibiMs > BEAT_TIMEOUT_MS) return [];
-    pushBounded(intervals, ibiMs, 8);
-    if (intervals.length < 4) return [];
-    const medianMs = computeMedian(intervals);
-    quality = computeMean(intervals.map((ms) => Number(Math.abs(ms / medianMs - 1) <= 0.25)));
-    return [{ t: beatMs, bpm: 60_000 / computeMedian(intervals.slice(-3)), ibiMs, quality }];
+    const redShare = computeRedShare(frame);
+    if (!pipeline || Math.abs(redShare - meanRedShare) > MAX_RED_SHARE_CHANGE) {
+      pipeline = createPulsePipeline(frame);
+      volume = null;
+      meanRedShare = redShare;
+      return [];
+    }
+    meanRedShare = applyLowPass(meanRedShare, redShare, elapsedMs, RED_SHARE_TIME_MS);
+    const samples = pipeline.pushFrame(frame);
+    volume = pipeline.getVolume();
+    return samples;
   }
 
-  return { pushFrame, getQuality: () => quality };
+  return { pushFrame, getQuality: () => pipeline?.getQuality(nowMs) ?? 0, getVolume: () => volume };
 }

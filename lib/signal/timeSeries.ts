@@ -12,7 +12,17 @@ export function pushBounded<Item>(items: Item[], item: Item, maxLength: number):
   if (items.length > maxLength) items.shift();
 }
 
-/** Returns the difference between each value and the one before it. */
-export function computeDifferences(values: readonly number[]): number[] {
-  return values.slice(1).map((value, index) => value - values[index]);
+/** Returns the value at time `t` on the line through `start` and `end`. */
+export function interpolateValue(start: TimedValue, end: TimedValue, t: number): number {
+  return start.value + ((end.value - start.value) * (t - start.t)) / (end.t - start.t);
+}
+
+/** Returns the next `state` of a first-order low-pass filter, `elapsedMs` after the previous one. */
+export function applyLowPass(
+  state: number,
+  input: number,
+  elapsedMs: number,
+  timeConstantMs: number
+): number {
+  return input + (state - input) * Math.exp(-elapsedMs / timeConstantMs);
 }

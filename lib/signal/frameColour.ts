@@ -1,0 +1,22 @@
+import { clampValue } from '@/lib/math';
+
+import type { ChannelFrame } from './channelFrame';
+
+/** A channel below this level is mostly sensor noise and compression. */
+export const MIN_USABLE_LEVEL = 8;
+/** Lit tissue transmits several times more red than green or blue. A room does not. */
+const MIN_RED_DOMINANCE = 1.6;
+
+export function isDarkFrame({ red }: ChannelFrame): boolean {
+  return red < MIN_USABLE_LEVEL;
+}
+
+/** False does not rule out a finger: some white balance settings render one grey. */
+export function hasFingerColour(frame: ChannelFrame): boolean {
+  return !isDarkFrame(frame) && frame.red >= MIN_RED_DOMINANCE * Math.max(frame.green, frame.blue);
+}
+
+/** Returns red's share of the total. It changes with what covers the lens, but not with exposure. */
+export function computeRedShare({ red, green, blue }: ChannelFrame): number {
+  return clampValue(red / Math.max(1, red + green + blue), 0, 1);
+}

@@ -1,0 +1,55 @@
+import { MAX_ABRUPTNESS } from './abruptness';
+import type { PulseCycle } from './pulseCycle';
+import { summariseCycles, type CycleSummary } from './pulseEvidence';
+
+/** A clear pulse is established by a short run of cycles, and a noisy one by a long run. */
+const RUN_LENGTHS = [4, 5, 6, 8, 11, 16, 23, 32];
+/** The evidence of noise is below NOISE_EVIDENCE + NOISE_SPREAD / √(duration in seconds). */
+const NOISE_EVIDENCE = 2.25;
+const NOISE_SPREAD = 8;
+/** The latest cycles of a long run must have this much evidence by themselves. */
+const MIN_RECENT_EVIDENCE = 3.5;
+/** Movement and flicker are symmetric, so a symmetric wave needs more evidence and finger colour. */
+const MAX_SYMMETRIC_SKEWNESS = 0.35;
+const SYMMETRY_PENALTY = 0.3;
+/** It must also keep its height, since narrow-band noise resembles a sine wave that swells and fades. */
+const MIN_STEADY_MS = 6500;
+const MAX_STEADY_HEIGHT_SPREAD = 0.35;
+/** 39 bpm. A slower wave is sway or breathing. */
+const MAX_PERIOD_MS = 1540;
+/** A pulse returns to its baseline. A staircase of exposure steps has a ratio above 1. */
+const MAX_DRIFT_RATIO = 0.85;
+/** With an equal upstroke inside each cycle, the true rate is a multiple of the tracked one. */
+const MAX_SECONDARY_HEIGHT = 0.85;
+
+function isSteady({ totalDurationMs, heightSpread }: CycleSummary): boolean {
+  return totalDurationMs >= MIN_STEADY_MS && heightSpread <= MAX_STEADY_HEIGHT_SPREAD;
+}
+
+function isPulse(summary: CycleSummary, hasFingerColour: boolean): boolean {
+  const isSymmetric = summary.skewness <= MAX_SYMMETRIC_SKEWNESS;
+  const threshold = NOISE_EVIDENCE + NOISE_SPREAD / Math.sqrt(summary.totalDurationMs / 1000);
+  return (
+    (!isSymmetric || (hasFingerColour && isSteady(summary))) &&
+    summary.periodMs <= MAX_PERIOD_MS &&
+    summary.abruptness <= MAX_ABRUPTNESS &&
+    summary.driftRatio <= MAX_DRIFT_RATIO &&
+    summary.secondaryHeight <= MAX_SECONDARY_HEIGHT &&
+    summary.evidence > threshold + (isSymmetric ? SYMMETRY_PENALTY : 0)
+  );
+}
+
+/** Returns the shortest run at the end of `cycles` that noise does not explain, or null. */
+export function findPulseRun(
+  cycles: readonly PulseCycle[],
+  hasFingerColour: boolean
+): CycleSummary | null {
+  for (const cycleCount of RUN_LENGTHS) {
+    if (cycleCount > cycles.length) break;
+    const summary = summariseCycles(cycles.slice(-cycleCount));
+    if (isPulse(summary, hasFingerColour)) return summary;
+    // A longer run would pass on its older cycles alone.
+    if (summary.evidence < MIN_RECENT_EVIDENCE) break;
+  }
+  return null;
+}

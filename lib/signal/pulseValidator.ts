@@ -1,0 +1,80 @@
+import { MAX_ABRUPTNESS } from './abruptness';
+import { MAX_INTERVAL_MS } from './beatTracker';
+import type { PulseCycle } from './pulseCycle';
+import { scoreCycle, type CycleSummary } from './pulseEvidence';
+import { findPulseRun } from './pulseRun';
+
+/**
+ * A cycle raises the confidence if its evidence is above a neutral level, which lies
+ * NEUTRAL_FRACTION of the way from that of noise to that of the established pulse.
+ */
+const MEAN_NOISE_EVIDENCE = 3.5;
+const NEUTRAL_FRACTION = 0.4;
+const MAX_CONFIDENCE = 4;
+/** Beats are withheld below a confidence of 0, and the pulse is lost below this. */
+const MIN_CONFIDENCE = -8;
+/** The pulse is also lost when no run has passed the strict test for this long. */
+const MAX_UNCONFIRMED_MS = 15_000;
+/** An upstroke below this share of the established height is residual noise. */
+const MIN_HEIGHT_RATIO = 0.15;
+/** A fall steeper than this multiple of the height is a movement, and so is its rebound. */
+const MAX_FALL_RATIO = 2.5;
+
+export type ValidBeat = {
+  /** The median width of the pulse's upstrokes. */
+  widthMs: number;
+  /** The intervals that established the pulse, if this is its first beat. Otherwise empty. */
+  initialIntervalsMs: readonly number[];
+};
+
+export type PulseValidator = {
+  /** Returns null unless the last of `cycles` ends with a beat of an established pulse. */
+  validateBeat(cycles: readonly PulseCycle[], hasFingerColour: boolean): ValidBeat | null;
+};
+
+function computeConfidenceChange(pulse: CycleSummary, cycle: PulseCycle): number {
+  const isImpossible = cycle.durationMs > MAX_INTERVAL_MS || cycle.end.abruptness > MAX_ABRUPTNESS;
+  const evidence = isImpossible
+    ? MEAN_NOISE_EVIDENCE
+    : scoreCycle(cycle, pulse.template, pulse.periodMs);
+  return evidence - MEAN_NOISE_EVIDENCE - NEUTRAL_FRACTION * (pulse.evidence - MEAN_NOISE_EVIDENCE);
+}
+
+function hasPulseAmplitude({ height }: CycleSummary, cycle: PulseCycle): boolean {
+  return (
+    cycle.end.height >= MIN_HEIGHT_RATIO * height && cycle.steepestFall <= MAX_FALL_RATIO * height
+  );
+}
+
+/** Separates a pulse from noise: a strict test establishes it, and a cumulative sum follows it. */
+export function createPulseValidator(): PulseValidator {
+  let pulse: CycleSummary | null = null;
+  let confidence = 0;
+  let confirmedAtMs = -Infinity;
+  /** The cycles before this time belong to a lost pulse, and cannot establish the next one. */
+  let historyStartMs = -Infinity;
+
+  function validateBeat(cycles: readonly PulseCycle[], hasFingerColour: boolean): ValidBeat | null {
+    if (cycles.length === 0) return null;
+    const cycle = cycles[cycles.length - 1];
+    if (confidence < MIN_CONFIDENCE || cycle.end.t - confirmedAtMs > MAX_UNCONFIRMED_MS) {
+      pulse = null;
+      historyStartMs = confirmedAtMs;
+    }
+    const isFirstBeat = pulse === null;
+    const run = findPulseRun(
+      cycles.filter(({ start }) => start.t >= historyStartMs),
+      hasFingerColour
+    );
+    if (run) confirmedAtMs = cycle.end.t;
+    pulse = run ?? pulse;
+    if (!pulse) return null;
+    confidence = isFirstBeat
+      ? MAX_CONFIDENCE
+      : Math.min(MAX_CONFIDENCE, confidence + computeConfidenceChange(pulse, cycle));
+    if (!isFirstBeat && (confidence < 0 || !hasPulseAmplitude(pulse, cycle))) return null;
+    return { widthMs: pulse.widthMs, initialIntervalsMs: isFirstBeat ? pulse.intervalsMs : [] };
+  }
+
+  return { validateBeat };
+}
