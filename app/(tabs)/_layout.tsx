@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { TabBar } from '@/components/frame/TabBar';
 
+/** The router renders every mounted tab on each navigation, so each tab screen is memoised. */
 export default function TabsLayout(): ReactElement {
   return (
     <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>

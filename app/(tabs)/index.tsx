@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { TabHeaderBar } from '@/components/frame/HeaderBar';
 import { Page } from '@/components/frame/Page';
@@ -13,7 +13,7 @@ import { homeStrings } from '@/content/strings/home';
 import { problemStrings } from '@/content/strings/problem';
 import { useAppStore } from '@/hooks/useRuntime';
 
-export default function HomeScreen(): ReactElement {
+export default memo(function HomeScreen(): ReactElement {
   const checkpoint = useAppStore('practice', (state) => state.checkpoint);
   const skippedRecordCount = useAppStore('storage', (state) => state.skippedRecordCount);
   const startQuickReset = useAppStore('session', (state) => state.startQuickReset);
@@ -44,4 +44,4 @@ export default function HomeScreen(): ReactElement {
       )}
     </Page>
   );
-}
+});

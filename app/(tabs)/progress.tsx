@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { TabHeaderBar } from '@/components/frame/HeaderBar';
 import { Page } from '@/components/frame/Page';
@@ -11,7 +11,7 @@ import { commonStrings } from '@/content/strings/common';
 import { useHistory } from '@/hooks/useHistory';
 import { getProgramPosition } from '@/lib/program/programPosition';
 
-export default function ProgressScreen(): ReactElement {
+export default memo(function ProgressScreen(): ReactElement {
   const history = useHistory();
   return (
     <Page hasBottomBar header={<TabHeaderBar title={commonStrings.tabs.progress} />}>
@@ -22,4 +22,4 @@ export default function ProgressScreen(): ReactElement {
       <CalmCard logs={history.logs} />
     </Page>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View, type SectionListRenderItemInfo } from 'react-native';
 
 import { TabHeaderBar } from '@/components/frame/HeaderBar';
@@ -46,7 +46,7 @@ function renderScript({
   );
 }
 
-export default function ScriptsScreen(): ReactElement {
+export default memo(function ScriptsScreen(): ReactElement {
   const scripts = useAppStore('scripts', (state) => state.scripts);
   const contentStyle = useContentStyle({ hasHeader: true, hasBottomBar: true });
   const createButton = scripts.length > 0 && <PillButton {...CREATE_ACTION} />;
@@ -87,7 +87,7 @@ export default function ScriptsScreen(): ReactElement {
       />
     </PageFrame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { gap: 0 },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { TabHeaderBar } from '@/components/frame/HeaderBar';
 import { Page } from '@/components/frame/Page';
@@ -11,7 +11,7 @@ import { StartOverSettings } from '@/components/settings/StartOverSettings';
 import { commonStrings } from '@/content/strings/common';
 import { useAppStore } from '@/hooks/useRuntime';
 
-export default function SettingsScreen(): ReactElement {
+export default memo(function SettingsScreen(): ReactElement {
   const settingsState = useAppStore('settings', (state) => state);
   return (
     <Page hasBottomBar header={<TabHeaderBar title={commonStrings.tabs.settings} />}>
@@ -23,4 +23,4 @@ export default function SettingsScreen(): ReactElement {
       <StartOverSettings />
     </Page>
   );
-}
+});

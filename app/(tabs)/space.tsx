@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { TabHeaderBar } from '@/components/frame/HeaderBar';
 import { Page } from '@/components/frame/Page';
@@ -12,7 +12,7 @@ import { useAppStore } from '@/hooks/useRuntime';
 import { formatWeekdayDate } from '@/lib/format';
 import { SPACE_ITEMS, type SpaceCheck } from '@/lib/persistence/schemas';
 
-export default function SpaceScreen(): ReactElement {
+export default memo(function SpaceScreen(): ReactElement {
   const today = useAppStore('calendar', (state) => state.today);
   const check = useAppStore('space', (state): SpaceCheck | undefined => state.checksByDate[today]);
   const setSpaceItem = useAppStore('space', (state) => state.setSpaceItem);
@@ -43,4 +43,4 @@ export default function SpaceScreen(): ReactElement {
       ))}
     </Page>
   );
-}
+});

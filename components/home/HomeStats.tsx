@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { StatTiles } from '@/components/ui/StatTiles';
 import { SOURCE_BADGES } from '@/constants/icons';
@@ -21,7 +21,7 @@ function getSourceLabel(source: SourceKind, availability: SourceAvailability | n
 
 export function HomeStats(): ReactElement {
   const { logs, today } = useHistory();
-  const streak = useMemo(() => getStreak(logs, today), [logs, today]);
+  const streak = getStreak(logs, today);
   const source = useAppStore('settings', (state) => state.settings.preferredSource);
   const sourceLabel = useAppStore('heart', (state) =>
     getSourceLabel(source, state.availability[source])
