@@ -1,4 +1,4 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect, type FileChooser, type Page } from '@playwright/test';
 
 import type { DevOptions } from '@/dev/devOptions';
 import type { Settings } from '@/lib/persistence/schemas';
@@ -77,6 +77,19 @@ function createAppDriver(page: Page) {
       await pressButton('End');
       await pressButton('End session');
     },
+    pressSystemBack: () => page.keyboard.press('Escape'),
+    getScriptRow: (title: string) => page.getByRole('button').filter({ has: getText(title) }),
+    /** Returns the path of the downloaded file. */
+    async exportBackup() {
+      const download = page.waitForEvent('download');
+      await pressButton(/^Export a backup/);
+      return (await download).path();
+    },
+    async pickBackupFile(file: Parameters<FileChooser['setFiles']>[0]) {
+      const chooser = page.waitForEvent('filechooser');
+      await pressButton(/^Import a backup/);
+      await (await chooser).setFiles(file);
+    },
     /** Reloads first, so the logs come from storage. */
     async readStoredLogs() {
       await page.reload();
@@ -86,7 +99,15 @@ function createAppDriver(page: Page) {
         return { sessionLogs, resetLogs };
       });
     },
-    readStoredText: () => page.evaluate(() => Object.entries(localStorage).flat().join('\n')),
+    async expectNoStoredHeartData() {
+      const storedText = await page.evaluate(() => Object.entries(localStorage).flat().join('\n'));
+      expect(storedText).toContain('startedAt');
+      expect(storedText).not.toMatch(/bpm|ibi|interval|coherence|score|quality|heart/i);
+    },
+    /** Stops real time from advancing the page's clock, for assertions on exact times. */
+    async freezeClock() {
+      await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+    },
     isTorchOn: () => page.evaluate(() => window.evenswellDev.isTorchOn()),
     readSpokenSentences: (): Promise<string[]> => page.evaluate('window.spokenSentences'),
   };

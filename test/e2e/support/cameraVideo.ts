@@ -1,8 +1,10 @@
-import { writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 
 import { WEBCAM_FORMAT } from '@/dev/camera/trackFrames';
 import { createRandom } from '@/lib/random';
 import type { ChannelFrame } from '@/lib/signal/channelFrame';
+import { findChromiumPath } from '@/scripts/chromium';
 
 // The size that the app requests, so that Chromium does not scale the dither away.
 const { width, height, frameRate } = WEBCAM_FORMAT;
@@ -65,5 +67,16 @@ export function writeCameraVideo(frames: ChannelFrame[], outputPath: string) {
       chunks.push(Buffer.from(plane.buffer));
     });
   }
+  mkdirSync(path.dirname(outputPath), { recursive: true });
   writeFileSync(outputPath, Buffer.concat(chunks));
+}
+
+/** Returns the Playwright options that make Chromium play `videoPath` as a permitted camera. */
+export function getFileCameraOptions(videoPath: string) {
+  const args = [
+    '--use-fake-device-for-media-stream',
+    '--use-fake-ui-for-media-stream',
+    `--use-file-for-fake-video-capture=${videoPath}`,
+  ];
+  return { permissions: ['camera'], launchOptions: { executablePath: findChromiumPath(), args } };
 }

@@ -32,15 +32,6 @@ export async function applyLayout(
   );
 }
 
-async function pickBackupFile(
-  app: AppDriver,
-  files: string | { name: string; mimeType: string; buffer: Buffer }
-) {
-  const chooser = app.page.waitForEvent('filechooser');
-  await app.pressButton(/^Import a backup/);
-  await (await chooser).setFiles(files);
-}
-
 /** Each flow walks through related screens. Together they reach every screen and state. */
 export const SCREEN_FLOWS: Record<
   string,
@@ -81,7 +72,7 @@ export const SCREEN_FLOWS: Record<
     await app.openHome({ completedCount: 3, scriptCount: 2 });
     await app.openTab('Scripts');
     await inspectState('scripts');
-    await app.pressButton('Awake at night');
+    await app.getScriptRow('Awake at night').click();
     await app.pressButton('Play aloud');
     await inspectState('script-playing');
     await app.pressButton('Back');
@@ -95,7 +86,7 @@ export const SCREEN_FLOWS: Record<
     await app.page.getByLabel('Title').fill('W'.repeat(80));
     await app.page.getByLabel('Body').fill('One thing at a time.');
     await app.pressButton('Save');
-    await app.pressButton('W'.repeat(80));
+    await app.getScriptRow('W'.repeat(80)).click();
     await inspectState('script-own');
     await app.pressButton('Delete');
     await inspectState('script-delete');
@@ -110,13 +101,11 @@ export const SCREEN_FLOWS: Record<
     await app.setOptions({ areNotificationsRefused: false });
     await app.page.getByRole('switch', { name: 'Remind me to practise' }).click();
     await inspectState('settings');
-    const download = app.page.waitForEvent('download');
-    await app.pressButton(/^Export a backup/);
-    await pickBackupFile(app, await (await download).path());
+    await app.pickBackupFile(await app.exportBackup());
     await expect(app.getText('Replace your data?')).toBeVisible();
     await inspectState('settings-import');
     await app.pressButton('Cancel');
-    await pickBackupFile(app, {
+    await app.pickBackupFile({
       name: 'notes.json',
       mimeType: 'application/json',
       buffer: Buffer.from('[]'),
