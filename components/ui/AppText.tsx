@@ -33,6 +33,7 @@ export function AppText({
   const { palette, textScale } = useAppearance();
   return (
     <Text
+      aria-level={textProps.role === 'heading' ? 1 : undefined}
       // textScale already includes the system's font scale.
       allowFontScaling={false}
       style={[

@@ -88,3 +88,8 @@
 #announcements::before {
   content: attr(data-message);
 }
+
+/* A phone detaches inactive tabs. A browser would leave them in the keyboard order. */
+.dev-phone [aria-hidden='true']:has([data-testid='top-bar']) {
+  visibility: hidden;
+}

@@ -12,7 +12,7 @@ test('acceptance 1: First launch', async ({ app, page }) => {
   await expect(app.getText('Day 1')).toBeVisible();
   await expect(app.getText('Week 1 · Foundation')).toBeVisible();
   await expect(app.getText('20 min')).toBeVisible();
-  await expect(page.getByLabel('Streak: 0 days')).toBeVisible();
+  await expect(page.getByLabel('Streak: 0 days', { exact: true })).toBeVisible();
 });
 
 test('acceptance 2: Simulated session', async ({ app, page }) => {

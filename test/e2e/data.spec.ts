@@ -36,7 +36,7 @@ test('scenario 9: Home, Space and Progress move to the new date at midnight', as
   page,
 }) => {
   await app.openHome({ completedCount: 2 });
-  await expect(page.getByLabel('Streak: 2 days')).toBeVisible();
+  await expect(page.getByLabel('Streak: 2 days', { exact: true })).toBeVisible();
   await app.openTab('Space');
   await page.getByRole('checkbox', { name: 'Light' }).check();
   await page.reload();
@@ -45,7 +45,7 @@ test('scenario 9: Home, Space and Progress move to the new date at midnight', as
   await app.skipSeconds(17 * 3600);
   await expect(page.getByRole('checkbox', { name: 'Light' })).not.toBeChecked();
   await app.openTab('Home');
-  await expect(page.getByLabel('Streak: 0 days')).toBeVisible();
+  await expect(page.getByLabel('Streak: 0 days', { exact: true })).toBeVisible();
   await app.openTab('Progress');
   await expect(app.getButton('Friday 8 January, Today, Day 3')).toBeVisible();
 });
