@@ -13,12 +13,14 @@ import { createDeviceWatchSource } from './health';
 import { createLifecycle } from './lifecycle';
 import { createDeviceReminders } from './reminders';
 import { createDeviceShortcuts } from './shortcuts';
+import { deferRequestsUntilForeground } from './shortcuts/foregroundDelivery';
 import { createDeviceSpeech } from './speech';
 import { createDeviceStorage } from './storage';
 import { systemClock as clock } from './systemClock';
 import { createDeviceWakeLock } from './wakeLock';
 
 export function createDeviceServices(): AppServices {
+  const lifecycle = createLifecycle(AppState);
   return {
     clock,
     createId: randomUUID,
@@ -33,9 +35,9 @@ export function createDeviceServices(): AppServices {
     haptics: createDeviceHaptics(),
     wakeLock: createDeviceWakeLock(),
     reminders: createDeviceReminders(),
-    shortcuts: createDeviceShortcuts(),
+    shortcuts: deferRequestsUntilForeground(createDeviceShortcuts(), { clock, lifecycle }),
     files: createDeviceFiles(),
-    lifecycle: createLifecycle(AppState),
+    lifecycle,
     system: deviceSystem,
   };
 }

@@ -17,5 +17,6 @@ export const deviceSystem: SystemService = {
     });
     return () => subscription.remove();
   },
-  announceMessage: (message) => AccessibilityInfo.announceForAccessibility(message),
+  announceMessage: (message) =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
 };

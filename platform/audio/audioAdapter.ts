@@ -36,7 +36,7 @@ export function createAudioAdapter(
     .catch((error: unknown) => logFailure('audio.setAudioMode', error));
 
   /** Runs actions in call order. Playback in the default mode would stop the user's music. */
-  function runWhenConfigured(operation: string, action: () => void | Promise<void>): void {
+  function runTaskWhenConfigured(operation: string, action: () => void | Promise<void>): void {
     runDetached(operation, modeConfiguration.then(action));
   }
 
@@ -45,17 +45,17 @@ export function createAudioAdapter(
       const holder = { onInterruption };
       focusHolders.add(holder);
       cancelRelease?.();
-      runWhenConfigured('audio.startMonitor', monitor.start);
-      runWhenConfigured('audio.preloadTones', tones.preloadTones);
+      runTaskWhenConfigured('audio.startMonitor', monitor.start);
+      runTaskWhenConfigured('audio.preloadTones', tones.preloadTones);
       return () => {
         if (!focusHolders.delete(holder) || focusHolders.size > 0) return;
         cancelRelease = clock.setTimeout(
-          () => runWhenConfigured('audio.stopMonitor', monitor.stop),
+          () => runTaskWhenConfigured('audio.stopMonitor', monitor.stop),
           FOCUS_RELEASE_DELAY_MS
         );
       };
     },
-    playTone: (name) => runWhenConfigured('audio.playTone', () => tones.playTone(name)),
-    stopTones: () => runWhenConfigured('audio.stopTones', tones.stopTones),
+    playTone: (name) => runTaskWhenConfigured('audio.playTone', () => tones.playTone(name)),
+    stopTones: () => runTaskWhenConfigured('audio.stopTones', tones.stopTones),
   };
 }

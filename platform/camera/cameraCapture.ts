@@ -27,7 +27,7 @@ export function startCameraCapture(
 
   function turnTorchOn(): void {
     isTorchRequested = true;
-    pipeline?.torch.turnOn(torchLevel.getLevel(), () => listener.onError('failed'));
+    pipeline?.torch.enableTorch(torchLevel.getLevel(), () => listener.onError('failed'));
   }
 
   function setExposureLocked(isLocked: boolean): void {
@@ -42,7 +42,7 @@ export function startCameraCapture(
       turnTorchOn();
       if (isExposureLocked) pipeline?.setExposureLocked(true);
     } else {
-      pipeline?.torch.turnOff();
+      pipeline?.torch.disableTorch();
       listener.onError(event);
     }
   }
@@ -69,7 +69,7 @@ export function startCameraCapture(
     scope.addCleanup(pipeline.onSessionEvent(handleSessionEvent));
     scope.addCleanup(pipeline.onReading(handleReading));
     scope.addCleanup(() => {
-      readyPipeline.torch.turnOff();
+      readyPipeline.torch.disableTorch();
       // On iOS the lock belongs to the device and would outlast the session.
       setExposureLocked(false);
       pipeline = null;

@@ -13,9 +13,9 @@ const RETRY_BACKOFF = { initialDelayMs: 100, maxDelayMs: 1000 };
 /** Each call supersedes the previous one, including its retries. */
 export interface TorchControl {
   /** `level` is a share of the maximum strength. `onFailure` is called when retries run out. */
-  turnOn(level: number, onFailure: () => void): void;
+  enableTorch(level: number, onFailure: () => void): void;
   /** Sends the request before it returns. */
-  turnOff(): void;
+  disableTorch(): void;
 }
 
 export function createTorchControl(
@@ -40,7 +40,7 @@ export function createTorchControl(
   }
 
   return {
-    turnOn(level, onFailure) {
+    enableTorch(level, onFailure) {
       currentRequest?.close();
       const request = createScope();
       currentRequest = request;
@@ -64,7 +64,7 @@ export function createTorchControl(
 
       void runAttempt(0);
     },
-    turnOff() {
+    disableTorch() {
       if (currentRequest === null) return;
       currentRequest.close();
       currentRequest = null;

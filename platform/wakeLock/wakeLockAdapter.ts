@@ -19,7 +19,7 @@ export function createWakeLockAdapter(library: KeepAwakeLibrary): WakeLockServic
       let isReleased = false;
 
       /** In a browser the library rejects the deactivation of a tag that is not active yet. */
-      function deactivateIfReleased(): void {
+      function deactivateLockIfReleased(): void {
         if (!isActive || !isReleased) return;
         isActive = false;
         runDetached('wakeLock.deactivate', library.deactivateKeepAwake(tag));
@@ -28,13 +28,13 @@ export function createWakeLockAdapter(library: KeepAwakeLibrary): WakeLockServic
       library.activateKeepAwakeAsync(tag).then(
         () => {
           isActive = true;
-          deactivateIfReleased();
+          deactivateLockIfReleased();
         },
         (error: unknown) => logFailure('wakeLock.activate', error)
       );
       return () => {
         isReleased = true;
-        deactivateIfReleased();
+        deactivateLockIfReleased();
       };
     },
   };

@@ -125,12 +125,12 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     expect(state.torchStrength).toBe(lowStrength);
   });
 
-  test('a torch request that completes after turnOff leaves the torch off', async () => {
+  test('a torch request that completes after disableTorch leaves the torch off', async () => {
     const { clock, state, controller } = createContext();
     state.isRunning = true;
     const torch = createTorchControl(controller, platform, clock);
-    torch.turnOn(0.1, jest.fn());
-    torch.turnOff();
+    torch.enableTorch(0.1, jest.fn());
+    torch.disableTorch();
     await flushMicrotasks();
     expect(state.torchStrength).toBe(0);
   });
