@@ -37,7 +37,7 @@ export default function CompletionScreen(): ReactElement {
           {
             icon: 'time',
             color: 'breath',
-            value: commonStrings.minutes(totalMinutes),
+            value: commonStrings.formatMinutes(totalMinutes),
             label: summaryStrings.practised,
           },
           {

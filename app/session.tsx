@@ -6,7 +6,7 @@ import { useAppStore } from '@/hooks/useRuntime';
 export default function SessionScreen(): ReactElement | null {
   const session = useAppStore('session', (state) => state.active);
   const dispatchEvent = useAppStore('session', (state) => state.dispatchEvent);
-  // A session must not run on behind the error boundary.
+  // Pauses the session when the error boundary unmounts this screen.
   useEffect(() => () => dispatchEvent('pause'), [dispatchEvent]);
   return session && <DailyPlayer session={session} />;
 }

@@ -27,7 +27,7 @@ export default function SummaryScreen(): ReactElement | null {
       {completed ? (
         <PageIntro
           graphic={<IconBadge isLarge icon="checkmark" color="success" />}
-          title={strings.completedTitle(dayNumber)}
+          title={strings.formatCompletedTitle(dayNumber)}
           message={strings.completedMessage}
           onHelp={openHelp}
         />
@@ -44,13 +44,13 @@ export default function SummaryScreen(): ReactElement | null {
           {
             icon: 'time',
             color: 'breath',
-            value: commonStrings.minutes(minutes),
+            value: commonStrings.formatMinutes(minutes),
             label: strings.practised,
           },
           {
             icon: 'layers',
             color: 'visualize',
-            value: commonStrings.countOfTotal(phasesCompleted, phaseCount),
+            value: commonStrings.formatCountOfTotal(phasesCompleted, phaseCount),
             label: strings.phases,
           },
         ]}

@@ -11,11 +11,11 @@ export function createScaledClock(base: Clock): ScaledClock {
   const speedChanges = createEmitter();
   let speed = 1;
   let changedAtBaseMs = 0;
-  let earlierGainMs = 0;
+  let accumulatedOffsetMs = 0;
 
-  const getGainMs = (): number =>
-    earlierGainMs + (base.getMonotonicMs() - changedAtBaseMs) * (speed - 1);
-  const getMonotonicMs = (): number => base.getMonotonicMs() + getGainMs();
+  const getOffsetMs = (): number =>
+    accumulatedOffsetMs + (base.getMonotonicMs() - changedAtBaseMs) * (speed - 1);
+  const getMonotonicMs = (): number => base.getMonotonicMs() + getOffsetMs();
 
   function startTimer(startBaseTimer: () => CancelTimer): CancelTimer {
     let cancelBaseTimer = startBaseTimer();
@@ -31,7 +31,7 @@ export function createScaledClock(base: Clock): ScaledClock {
 
   return {
     getMonotonicMs,
-    getDate: () => new Date(base.getDate().getTime() + getGainMs()),
+    getDate: () => new Date(base.getDate().getTime() + getOffsetMs()),
     setTimeout(callback, delayMs) {
       const dueMs = getMonotonicMs() + delayMs;
       const cancelTimer = startTimer(() =>
@@ -49,7 +49,7 @@ export function createScaledClock(base: Clock): ScaledClock {
       startTimer(() => base.setInterval(callback, intervalMs / speed)),
     setSpeed(nextSpeed) {
       if (nextSpeed === speed) return;
-      earlierGainMs = getGainMs();
+      accumulatedOffsetMs = getOffsetMs();
       changedAtBaseMs = base.getMonotonicMs();
       speed = nextSpeed;
       speedChanges.emit();

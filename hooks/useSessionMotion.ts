@@ -39,7 +39,7 @@ export type SessionMotion = {
 };
 
 /** These values carry the pacing, so they also run under reduced motion. */
-function animateLinearly(target: number, duration: number): number {
+function createLinearAnimation(target: number, duration: number): number {
   return withTiming(target, { duration, easing: Easing.linear, reduceMotion: ReduceMotion.Never });
 }
 
@@ -62,20 +62,20 @@ export function useSessionMotion(
     if (status === 'running') {
       if (Math.abs(positionMs.get() - planPositionMs) > MAX_DRIFT_MS)
         positionMs.set(planPositionMs);
-      positionMs.set(animateLinearly(planPositionMs + LOOKAHEAD_MS, LOOKAHEAD_MS));
+      positionMs.set(createLinearAnimation(planPositionMs + LOOKAHEAD_MS, LOOKAHEAD_MS));
       return;
     }
     // A pause empties the orb by the shortest way, since resuming starts with an inhale.
     const isExhaling = getBreathStep(plan, planPositionMs) === 'exhale';
     const emptyAtMs = (isExhaling ? getNextCycleStartMs : getCycleStartMs)(plan, planPositionMs);
-    positionMs.set(animateLinearly(emptyAtMs, DURATION_MS.long));
+    positionMs.set(createLinearAnimation(emptyAtMs, DURATION_MS.long));
   }, [plan, status, planPositionMs, positionMs]);
 
   useEffect(
     () =>
       heart.getState().onBeat(() => {
         beatProgress.set(0);
-        beatProgress.set(animateLinearly(1, BEAT_DURATION_MS));
+        beatProgress.set(createLinearAnimation(1, BEAT_DURATION_MS));
       }),
     [heart, beatProgress]
   );
@@ -85,7 +85,7 @@ export function useSessionMotion(
       heart.subscribe((state, previous) => {
         const level = getCoherenceLevel(state);
         if (level === getCoherenceLevel(previous)) return;
-        coherenceLevel.set(animateLinearly(level, COHERENCE_TRANSITION_MS));
+        coherenceLevel.set(createLinearAnimation(level, COHERENCE_TRANSITION_MS));
       }),
     [heart, coherenceLevel]
   );

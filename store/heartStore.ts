@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { observeBackgroundDuration } from '@/lib/backgroundDuration';
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 import type { SourceAvailability } from '@/lib/heart/heartSource';
 import {
@@ -15,17 +16,20 @@ import type { LiveContext } from '@/lib/session/utteranceSelector';
 import type { FingertipStatus } from '@/lib/signal/fingertipStatus';
 import type { SourceKind } from '@/lib/sourceKind';
 
-export const DEVICE_SOURCE_KINDS = ['camera', 'watch', 'bluetooth'] as const;
+/** After this long in the background, the earlier samples no longer describe the user. */
+const WARM_UP_RESTART_MS = 30_000;
+
+const DEVICE_SOURCE_KINDS = ['camera', 'watch', 'bluetooth'] as const;
 export type DeviceSourceKind = (typeof DEVICE_SOURCE_KINDS)[number];
 
-/** Heart values end in this store: nothing that is persisted reads them. */
+/** The only store with heart values. No persisted record is derived from them. */
 export type HeartState = LiveSnapshot & {
   /** Null until the first check of that source has finished. */
   availability: Record<SourceKind, SourceAvailability | null>;
   source: SourceKind | null;
   fingertip: FingertipStatus | null;
   hasHeatWarning: boolean;
-  isTorchResting: boolean;
+  isCooldownActive: boolean;
   refreshAvailability: () => Promise<void>;
   requestAccess: (kind: DeviceSourceKind) => Promise<void>;
   openAccessSettings: (kind: DeviceSourceKind) => void;
@@ -34,7 +38,7 @@ export type HeartState = LiveSnapshot & {
   /** Restarts the coherence warm-up, and sets the breath that the simulated signal follows. */
   beginMeasurement: (getLungVolume: () => number) => void;
   setPaused: (isPaused: boolean) => void;
-  setTorchResting: (isTorchResting: boolean) => void;
+  setCooldownActive: (isCooldownActive: boolean) => void;
   dismissHeatWarning: () => void;
   onBeat: (listener: () => void) => Unsubscribe;
 };
@@ -49,7 +53,7 @@ const NO_SOURCE_STATE = {
   waveSegments: [],
   fingertip: null,
   hasHeatWarning: false,
-  isTorchResting: false,
+  isCooldownActive: false,
 } satisfies Partial<HeartState>;
 
 export function isSourceReady({ source, signal, fingertip }: HeartState): boolean {
@@ -106,7 +110,7 @@ export function createHeartStore({
     }
 
     function syncConnection(): void {
-      const shouldRun = lifecycle.isForeground() && !isSessionPaused && !get().isTorchResting;
+      const shouldRun = lifecycle.isForeground() && !isSessionPaused && !get().isCooldownActive;
       torchTimer.setTorchOn(shouldRun && get().source === 'camera');
       connection?.setRunning(shouldRun);
     }
@@ -124,6 +128,9 @@ export function createHeartStore({
       });
     }
 
+    observeBackgroundDuration({ clock, lifecycle }, (backgroundMs) => {
+      if (backgroundMs > WARM_UP_RESTART_MS) connection?.restartWarmUp();
+    });
     lifecycle.onForegroundChange(syncConnection);
 
     return {
@@ -160,8 +167,8 @@ export function createHeartStore({
         isSessionPaused = isPaused;
         syncConnection();
       },
-      setTorchResting(isTorchResting) {
-        set({ isTorchResting });
+      setCooldownActive(isCooldownActive) {
+        set({ isCooldownActive });
         torchTimer.restartCount();
         syncConnection();
       },

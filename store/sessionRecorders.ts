@@ -71,14 +71,15 @@ export function createQuickResetRecorder(
 ): SessionRecorder {
   const { resetLogs, saveReset } = stores.practice.getState();
   const run = createQuickResetRun(resetLogs.length, stores.settings.getState().settings);
-  const at = clock.getDate().toISOString();
+  const identity = { id: createId(), at: clock.getDate().toISOString() };
 
   return {
     run,
     initialProgress: createSessionProgress(run.plan),
     recordProgress({ status, planPositionMs }) {
-      if (status !== 'ended') return;
-      saveReset({ id: createId(), at, completed: planPositionMs >= run.plan.totalMs });
+      // A pause also writes the log, since the system may then kill the app.
+      if (status === 'running') return;
+      saveReset({ ...identity, completed: planPositionMs >= run.plan.totalMs });
     },
   };
 }

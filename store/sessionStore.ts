@@ -1,10 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { observeBackgroundDuration } from '@/lib/backgroundDuration';
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 import { runDetached } from '@/lib/logger';
 import type { AppServices } from '@/lib/services';
 import { getLungVolume } from '@/lib/session/breathPattern';
 import { createCuePlayer, type CueChannels, type CuePlayer } from '@/lib/session/cuePlayer';
+import { canResumeSession } from '@/lib/session/resumability';
 import type { SessionEventType, SessionProgress } from '@/lib/session/sessionProgress';
 import type { SessionRun } from '@/lib/session/sessionRun';
 import { createSessionRunner, type DispatchSessionEvent } from '@/lib/session/sessionRunner';
@@ -20,7 +22,11 @@ import {
   type SessionRecorder,
 } from './sessionRecorders';
 
-/** Quick Reset never talks about the signal. */
+const WEARABLE_TIMEOUT_MS = 8000;
+/** A Quick Reset that stays in the background for longer ends, and releases the lock. */
+const QUICK_RESET_EXPIRY_MS = 600_000;
+
+/** Suppresses signal notices and band lines. */
 const QUICK_RESET_CONTEXT: LiveContext = {
   isOwnHeartShown: false,
   measuredBand: null,
@@ -104,17 +110,29 @@ export function createSessionStore(
       dispatchEvent('resume');
     }
 
-    /** Connects a source that needs no prompt and no fingertip, unless `run` has ended by then. */
-    async function connectWornSource(run: SessionRun): Promise<void> {
+    /** Tries each permitted wearable in turn until one delivers, while `run` is active. */
+    async function connectWearableSource(run: SessionRun): Promise<void> {
       await heart.getState().refreshAvailability();
       const { availability, selectSource } = heart.getState();
       const prefersWatch = stores.settings.getState().settings.preferredSource === 'watch';
-      const candidates: SourceKind[] = prefersWatch
-        ? ['watch', 'bluetooth']
-        : ['bluetooth', 'watch'];
-      const source = candidates.find((kind) => availability[kind] === 'available');
-      if (source && get().active?.plan === run.plan) selectSource(source);
+      const kinds: SourceKind[] = prefersWatch ? ['watch', 'bluetooth'] : ['bluetooth', 'watch'];
+      for (const kind of kinds.filter((candidate) => availability[candidate] === 'available')) {
+        if (get().active?.plan !== run.plan || heart.getState().signal === 'live') return;
+        selectSource(kind);
+        await new Promise<void>((resolve) =>
+          services.clock.setTimeout(resolve, WEARABLE_TIMEOUT_MS)
+        );
+      }
     }
+
+    observeBackgroundDuration(services, (backgroundMs) => {
+      const { checkpoint } = practice.getState();
+      const hasExpired =
+        get().active?.kind === 'quickReset'
+          ? backgroundMs > QUICK_RESET_EXPIRY_MS
+          : checkpoint !== null && !canResumeSession(checkpoint, services.clock.getDate());
+      if (hasExpired) get().dispatchEvent('end');
+    });
 
     return {
       active: null,
@@ -130,7 +148,7 @@ export function createSessionStore(
         heart.getState().selectSource(null);
         const recorder = createQuickResetRecorder(services, stores);
         startRun(recorder);
-        runDetached('connectWornSource', connectWornSource(recorder.run));
+        runDetached('connectWearableSource', connectWearableSource(recorder.run));
       },
       dispatchEvent: (type) => controls?.dispatchEvent(type),
       toggleVoice() {

@@ -37,7 +37,7 @@ export function createStorageStore(
   repository: Repository,
   { clock, files }: Pick<AppServices, 'clock' | 'files'>
 ): StorageStore {
-  function runAndReport(operation: string, write: () => void): boolean {
+  function runWriteAndReport(operation: string, write: () => void): boolean {
     const isWritten = attemptWrite(operation, write);
     store.setState(repository.getLoadReport());
     return isWritten;
@@ -48,11 +48,11 @@ export function createStorageStore(
     saveFailureCount: 0,
 
     reloadData() {
-      runAndReport('reloadData', repository.loadData);
+      runWriteAndReport('reloadData', repository.loadData);
     },
 
     eraseAllData: () =>
-      runAndReport('eraseAllData', () => {
+      runWriteAndReport('eraseAllData', () => {
         // Cached backups hold script text. They go first, so that a failure changes no data.
         files.deleteCachedFiles();
         repository.eraseData();
@@ -73,7 +73,7 @@ export function createStorageStore(
     pickBackup: () => pickBackupFile(files),
 
     importBackup: (backup) =>
-      runAndReport('importBackup', () =>
+      runWriteAndReport('importBackup', () =>
         repository.saveChange(createImportChange(backup, repository.getData()))
       ),
   }));

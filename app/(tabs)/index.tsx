@@ -38,7 +38,7 @@ export default memo(function HomeScreen(): ReactElement {
             icon="alert"
             color="warning"
             title={problemStrings.skippedTitle}
-            caption={problemStrings.skippedMessage(skippedRecordCount)}
+            caption={problemStrings.formatSkippedMessage(skippedRecordCount)}
           />
         </Panel>
       )}

@@ -17,7 +17,7 @@ export default memo(function SpaceScreen(): ReactElement {
   const check = useAppStore('space', (state): SpaceCheck | undefined => state.checksByDate[today]);
   const setSpaceItem = useAppStore('space', (state) => state.setSpaceItem);
   const checkedItems = SPACE_ITEMS.filter((item) => check?.[item]);
-  const caption = spaceStrings.caption(
+  const caption = spaceStrings.formatCaption(
     formatWeekdayDate(today),
     checkedItems.length,
     SPACE_ITEMS.length

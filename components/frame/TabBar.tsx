@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { memo, useEffect, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { commonStrings } from '@/content/strings/common';
@@ -8,6 +9,9 @@ import { BarButton } from './BarButton';
 import { FloatingBar } from './FloatingBar';
 
 const PRELOAD_INTERVAL_MS = 300;
+
+/** iOS has no trait for a tab, so VoiceOver would read one as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS = [
   { routeName: 'space', icon: 'sunny' },
@@ -31,7 +35,7 @@ const TabItem = memo(function TabItem({
   const color = isSelected ? 'accent' : 'textSecondary';
   return (
     <BarButton
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       label={commonStrings.tabs[routeName]}
       color={color}

@@ -22,10 +22,13 @@ const ARC_PROPS = {
 
 type GaugeContent = { score: number | null; status: string; name: string };
 
-function getGaugeContent({ coherence, source }: HeartState): GaugeContent {
+function getGaugeContent({ coherence, source, signal }: HeartState): GaugeContent {
   const name = source === 'simulated' ? heartStrings.simulatedCoherence : heartStrings.coherence;
   if (coherence.status !== 'ready') {
     return { score: null, status: heartStrings.coherenceStatus[coherence.status], name };
+  }
+  if (signal !== 'live') {
+    return { score: null, status: heartStrings.coherenceStatus.insufficientData, name };
   }
   return {
     score: coherence.score,

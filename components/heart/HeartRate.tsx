@@ -14,7 +14,7 @@ export function useHeartRateName(): string {
 
 export function HeartRate({ variant }: { variant: 'display' | 'heading' }): ReactElement {
   const bpm = useAppStore('heart', (state) => state.bpm);
-  const label = heartStrings.rateLabel(useHeartRateName(), bpm);
+  const label = heartStrings.formatRateLabel(useHeartRateName(), bpm);
   return (
     <View accessible role="group" aria-label={label} style={layoutStyles.tightRow}>
       <Icon

@@ -9,7 +9,7 @@ import type { SignalNotice } from '@/hooks/useSignalNotice';
 
 const NOTICE_ICONS = {
   heat: 'thermometer',
-  resting: 'flash-off',
+  cooldown: 'flash-off',
   weak: 'finger-print',
   lost: 'pulse',
   failed: 'pulse',

@@ -24,7 +24,7 @@ function ContactRow({ scheme, number, name }: ContactRowProps): ReactElement {
   function openContact(): void {
     system.openUrl(`${scheme}:${number.replaceAll(' ', '')}`).catch((error: unknown) => {
       logFailure('openUrl', error);
-      showMessage('warning', strings.cannotOpen(number));
+      showMessage('warning', strings.formatCannotOpen(number));
     });
   }
 
@@ -32,7 +32,7 @@ function ContactRow({ scheme, number, name }: ContactRowProps): ReactElement {
     <ListRow
       icon={scheme === 'tel' ? 'call-outline' : 'chatbubble-outline'}
       color="warmth"
-      title={scheme === 'tel' ? strings.call(number) : strings.text(number)}
+      title={scheme === 'tel' ? strings.formatCall(number) : strings.formatText(number)}
       caption={name}
       onPress={openContact}
     />
@@ -51,7 +51,7 @@ export function CrisisCard(): ReactElement {
         icon="help-buoy"
         color="warmth"
         title={strings.title}
-        caption={strings.region(name)}
+        caption={strings.formatRegion(name)}
         trailing={
           <IconAction
             icon="globe-outline"

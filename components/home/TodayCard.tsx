@@ -27,12 +27,12 @@ function getProgramOverview(dayNumber: number): Overview {
   const { week, weekName } = getProgramDay(dayNumber);
   const doneCount = dayNumber - 1;
   return {
-    overline: homeStrings.week(week, weekName),
+    overline: homeStrings.formatWeek(week, weekName),
     ring: {
       fraction: doneCount / PROGRAM_DAY_COUNT,
       value: String(doneCount),
-      caption: homeStrings.ringTotal(PROGRAM_DAY_COUNT),
-      label: homeStrings.daysDone(doneCount, PROGRAM_DAY_COUNT),
+      caption: homeStrings.formatRingTotal(PROGRAM_DAY_COUNT),
+      label: homeStrings.formatDaysDone(doneCount, PROGRAM_DAY_COUNT),
     },
   };
 }
@@ -41,12 +41,12 @@ function getMaintenanceOverview({ logs, today }: History): Overview {
   const weeks = getMaintenanceWeeks(logs, today);
   const { sessionCount } = weeks[weeks.length - 1];
   return {
-    overline: homeStrings.maintenanceCaption(WEEKLY_SESSION_TARGET),
+    overline: homeStrings.formatMaintenanceCaption(WEEKLY_SESSION_TARGET),
     ring: {
       fraction: sessionCount / WEEKLY_SESSION_TARGET,
       value: `${sessionCount}/${WEEKLY_SESSION_TARGET}`,
       caption: homeStrings.ringWeek,
-      label: homeStrings.sessionsThisWeek(sessionCount, WEEKLY_SESSION_TARGET),
+      label: homeStrings.formatSessionsThisWeek(sessionCount, WEEKLY_SESSION_TARGET),
     },
   };
 }
@@ -79,7 +79,7 @@ export function TodayCard({ canStart }: { canStart: boolean }): ReactElement {
             role="heading"
             aria-level={2}
           >
-            {commonStrings.sessionName(currentDay)}
+            {commonStrings.formatSessionName(currentDay)}
           </AppText>
           <AppText color="textSecondary">{content.title}</AppText>
         </View>
@@ -92,7 +92,7 @@ export function TodayCard({ canStart }: { canStart: boolean }): ReactElement {
             icon={PHASE_ICONS[kind]}
             color={kind}
             title={commonStrings.phases[kind]}
-            value={homeStrings.phaseMinutes(Math.round(seconds / 30) / 2)}
+            value={homeStrings.formatPhaseMinutes(Math.round(seconds / 30) / 2)}
           />
         ))}
       </RowGroup>
@@ -108,7 +108,7 @@ export function TodayCard({ canStart }: { canStart: boolean }): ReactElement {
         <PillButton
           variant="primary"
           icon="play"
-          label={homeStrings.start(content.targetMinutes)}
+          label={homeStrings.formatStart(content.targetMinutes)}
           onPress={openSourceCheck}
         />
       )}

@@ -26,6 +26,12 @@ export function DailyPlayer({ session }: { session: ActiveSession }): ReactEleme
   const [areEyesClosed, setAreEyesClosed] = useState(false);
   const { phase, title, isPaused } = getSessionDisplay(session);
   if (isPaused && areEyesClosed) setAreEyesClosed(false);
+  // A skip that is still unconfirmed when its phase ends must not apply to the next phase.
+  const [previousPhase, setPreviousPhase] = useState(phase);
+  if (phase !== previousPhase) {
+    setPreviousPhase(phase);
+    if (pendingEvent === 'skip') setPendingEvent(null);
+  }
 
   const wakeScreen = useCallback(() => setAreEyesClosed(false), []);
   const requestEnd = useCallback(() => setPendingEvent('end'), []);

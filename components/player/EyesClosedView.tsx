@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -44,7 +45,7 @@ type EyesClosedViewProps = { session: ActiveSession; onWake: () => void };
 export function EyesClosedView({ session, onWake }: EyesClosedViewProps): ReactElement {
   const { title, countdown, stepLabel } = getSessionDisplay(session);
   const notice = useSignalNotice();
-  const setTorchResting = useAppStore('heart', (state) => state.setTorchResting);
+  const setCooldownActive = useAppStore('heart', (state) => state.setCooldownActive);
   const contentStyle = useContentStyle({ hasHeader: false, hasBottomBar: false });
   const appearance = useAppearance();
   const dimAppearance = useMemo(() => {
@@ -56,6 +57,7 @@ export function EyesClosedView({ session, onWake }: EyesClosedViewProps): ReactE
   return (
     <AppearanceContext value={dimAppearance}>
       <StatusBar hidden />
+      <NavigationBar hidden />
       <View style={styles.page}>
         <View style={contentStyle}>
           <SimulatedBanner />
@@ -73,10 +75,10 @@ export function EyesClosedView({ session, onWake }: EyesClosedViewProps): ReactE
               </AppText>
             )}
           </View>
-          {notice?.kind === 'heat' && (
+          {notice?.hasHeatWarning && (
             <HoldButton
               label={playerStrings.holdToRestLight}
-              onHold={() => setTorchResting(true)}
+              onHold={() => setCooldownActive(true)}
             />
           )}
           <HoldButton label={playerStrings.holdToWake} onHold={onWake} />

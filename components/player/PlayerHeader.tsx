@@ -23,7 +23,7 @@ export function PlayerHeader({ session }: { session: ActiveSession }): ReactElem
         <BarTitle title={title} />
         <AppText
           role="timer"
-          aria-label={playerStrings.timeLeft(countdown)}
+          aria-label={playerStrings.formatTimeLeft(countdown)}
           variant="heading"
           color="textSecondary"
           maxScale={1.15}

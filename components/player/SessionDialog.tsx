@@ -11,7 +11,7 @@ function getEndMessage({ plan, progress }: ActiveSession): string {
   const shortfallMs = getShortfallMs(plan, progress);
   if (shortfallMs === 0) return playerStrings.endDialog.completed;
   if (!canComplete(plan, progress)) return playerStrings.endDialog.unreachable;
-  return playerStrings.endDialog.incomplete(Math.ceil(shortfallMs / 60_000));
+  return playerStrings.endDialog.formatIncomplete(Math.ceil(shortfallMs / 60_000));
 }
 
 type SessionDialogProps = {

@@ -16,7 +16,7 @@ function describeLog({ startedAt, completed, source, calm }: SessionLog): string
     formatTimeOfDay(new Date(startedAt)),
     completed ? strings.completed : strings.incomplete,
     commonStrings.sources[source],
-    ...(calm === null ? [] : [strings.calm(calm)]),
+    ...(calm === null ? [] : [strings.formatCalm(calm)]),
   ].join(' · ');
 }
 
@@ -36,9 +36,9 @@ export function DateSessionsDialog({ date, logs, onClose }: DateSessionsDialogPr
           <ListRow
             key={log.id}
             color={log.completed ? 'success' : 'textSecondary'}
-            title={commonStrings.sessionName(log.dayNumber)}
+            title={commonStrings.formatSessionName(log.dayNumber)}
             caption={describeLog(log)}
-            value={commonStrings.minutes(log.minutes)}
+            value={commonStrings.formatMinutes(log.minutes)}
           />
         ))}
       </RowGroup>

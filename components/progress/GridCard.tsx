@@ -1,7 +1,7 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { openSourceCheck } from '@/components/home/TodayCard';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyBox } from '@/components/ui/EmptyBox';
 import { layoutStyles } from '@/components/ui/layoutStyles';
@@ -29,14 +29,14 @@ type GridLayout = { columnCount: number; panelMargin: number; gridMargin: number
 
 /** Keeps each cell a full touch target by giving up padding, then the gutter, then columns. */
 function getGridLayout(windowWidth: number): GridLayout {
-  const spareWidth = (windowWidth - WEEK_ROW_WIDTH) / 2;
-  if (spareWidth < BAR_INSET)
+  const availableMargin = (windowWidth - WEEK_ROW_WIDTH) / 2;
+  if (availableMargin < BAR_INSET)
     return { columnCount: GRID_ROW_COUNT, panelMargin: 0, gridMargin: -CELL_PADDING };
-  const gutter = spareWidth < SPACE.md + CELL_PADDING ? BAR_INSET : SPACE.md;
+  const gutter = availableMargin < SPACE.md + CELL_PADDING ? BAR_INSET : SPACE.md;
   return {
     columnCount: DAYS_PER_WEEK,
     panelMargin: gutter - SPACE.md,
-    gridMargin: clampValue(spareWidth - gutter - SPACE.md, -SPACE.md, -CELL_PADDING),
+    gridMargin: clampValue(availableMargin - gutter - SPACE.md, -SPACE.md, -CELL_PADDING),
   };
 }
 
@@ -44,7 +44,7 @@ function describeCell({ date, dayNumber }: GridCell, stateLabel: string): string
   const description = `${formatWeekdayDate(date)}, ${stateLabel}`;
   return dayNumber === null
     ? description
-    : `${description}, ${commonStrings.sessionName(dayNumber)}`;
+    : `${description}, ${commonStrings.formatSessionName(dayNumber)}`;
 }
 
 export function GridCard({ logs, today }: History): ReactElement {
@@ -66,7 +66,7 @@ export function GridCard({ logs, today }: History): ReactElement {
         icon="grid"
         color="accent"
         title={isMaintenance ? strings.maintenanceTitle : strings.title}
-        caption={strings.doneCount(doneCount)}
+        caption={strings.formatDoneCount(doneCount)}
       />
       <View testID="progress-grid" style={[styles.grid, { marginHorizontal: gridMargin }]}>
         {cells.map((cell) => (
@@ -94,7 +94,7 @@ export function GridCard({ logs, today }: History): ReactElement {
         <EmptyBox
           icon="sparkles-outline"
           message={strings.empty}
-          action={{ label: strings.start, onPress: openSourceCheck }}
+          action={{ label: strings.start, onPress: () => router.navigate('/') }}
         />
       )}
       {openDate !== null && (

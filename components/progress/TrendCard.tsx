@@ -15,9 +15,12 @@ const strings = progressStrings.trend;
 function describeTrend(points: TrendPoint[]): string {
   const dailyMinutes = points.map((point) => point.minutes).filter((minutes) => minutes > 0);
   if (dailyMinutes.length === 0) return strings.empty;
-  const summary = strings.minutesSummary(Math.round(computeSum(dailyMinutes)), dailyMinutes.length);
+  const summary = strings.formatMinutesSummary(
+    Math.round(computeSum(dailyMinutes)),
+    dailyMinutes.length
+  );
   const meanCalm = getMeanCalm(points);
-  return meanCalm === null ? summary : `${summary} ${strings.calmSummary(meanCalm)}`;
+  return meanCalm === null ? summary : `${summary} ${strings.formatCalmSummary(meanCalm)}`;
 }
 
 export function TrendCard({ logs, today }: History): ReactElement {

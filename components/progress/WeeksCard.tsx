@@ -20,7 +20,7 @@ export function WeeksCard({ logs, today }: History): ReactElement {
         icon="calendar"
         color="breath"
         title={strings.title}
-        caption={strings.caption(WEEKLY_SESSION_TARGET)}
+        caption={strings.formatCaption(WEEKLY_SESSION_TARGET)}
       />
       <RowGroup>
         {weeks.map(({ startDate, sessionCount, isKept }, index) => (
@@ -28,7 +28,9 @@ export function WeeksCard({ logs, today }: History): ReactElement {
             key={startDate}
             icon={isKept ? 'checkmark-circle' : 'ellipse-outline'}
             color={isKept ? 'success' : 'textSecondary'}
-            title={index === 0 ? strings.thisWeek : strings.weekOf(formatShortDate(startDate))}
+            title={
+              index === 0 ? strings.thisWeek : strings.formatWeekOf(formatShortDate(startDate))
+            }
             value={`${sessionCount}/${WEEKLY_SESSION_TARGET}`}
           />
         ))}

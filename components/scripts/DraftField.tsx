@@ -33,7 +33,7 @@ export function DraftField({
   const errorCode = validateScriptField(field, value);
   const errorMessages = {
     empty: hasSubmitted ? empty : null,
-    tooLong: strings.tooLong(characterCount - maxLength),
+    tooLong: strings.formatTooLong(characterCount - maxLength),
   };
 
   return (
@@ -43,7 +43,7 @@ export function DraftField({
       multiline={field === 'body'}
       value={value}
       onChangeText={onChangeText}
-      counter={strings.counter(characterCount, maxLength)}
+      counter={strings.formatCounter(characterCount, maxLength)}
       error={errorCode && errorMessages[errorCode]}
     />
   );

@@ -64,7 +64,9 @@ export function ScriptReader({
           icon={isBuiltIn ? 'book' : 'create'}
           color={isBuiltIn ? 'visualize' : 'warmth'}
           title={title}
-          caption={isBuiltIn ? strings.builtInCaption(minutes) : strings.ownCaption(minutes)}
+          caption={
+            isBuiltIn ? strings.formatBuiltInCaption(minutes) : strings.formatOwnCaption(minutes)
+          }
         />
         <AppText
           testID="script-body"

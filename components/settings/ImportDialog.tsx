@@ -17,9 +17,9 @@ const COUNTED_LISTS = ['sessionLogs', 'resetLogs', 'spaceChecks', 'scripts'] as 
 function describeRefusal(refusal: BackupRefusal): string {
   switch (refusal.cause) {
     case 'tooLarge':
-      return strings.tooLarge(Math.floor(refusal.maxSizeBytes / 1e6));
+      return strings.formatTooLarge(Math.floor(refusal.maxSizeBytes / 1e6));
     case 'invalidRecord':
-      return strings.invalidRecord(
+      return strings.formatInvalidRecord(
         strings.recordNames[refusal.kind],
         refusal.position,
         refusal.field
@@ -49,7 +49,10 @@ export function ImportDialog({ result, onClose }: ImportDialogProps): ReactEleme
   const { currentDay } = getProgramPosition(data.sessionLogs);
   return (
     <ConfirmDialog
-      text={{ ...strings.preview, message: strings.preview.message(formatFullDate(exportedAt)) }}
+      text={{
+        ...strings.preview,
+        message: strings.preview.formatMessage(formatFullDate(exportedAt)),
+      }}
       onClose={onClose}
       onConfirm={() => {
         if (importBackup(result.backup)) showMessage('success', strings.imported);
@@ -59,7 +62,7 @@ export function ImportDialog({ result, onClose }: ImportDialogProps): ReactEleme
         <ListRow
           color="accent"
           title={strings.preview.position}
-          value={commonStrings.sessionName(currentDay)}
+          value={commonStrings.formatSessionName(currentDay)}
         />
         {COUNTED_LISTS.map((list) => (
           <ListRow

@@ -39,7 +39,7 @@ export function ReminderSettings({
       <PanelHeader icon="notifications" color="reset" title={strings.title} />
       <SwitchField
         label={strings.enable}
-        hint={strings.hintWithTime(strings.hints[mode], formatTimeOfDay(time))}
+        hint={strings.formatHintWithTime(strings.hints[mode], formatTimeOfDay(time))}
         value={reminder.enabled}
         onChange={(enabled) => runDetached('setReminderEnabled', setReminderEnabled(enabled))}
       />

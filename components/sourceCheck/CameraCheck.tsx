@@ -57,7 +57,7 @@ function getAdvice(state: HeartState): string {
   if (isSourceReady(state)) return sourceCheckStrings.readyToBegin;
   if (signal === 'lost') return heartStrings.lostTitles.camera;
   if (fingertip?.placement === 'good' && fingertip.gateRemainingMs > 0) {
-    return sourceCheckStrings.holdStill(Math.ceil(fingertip.gateRemainingMs / 1000));
+    return sourceCheckStrings.formatHoldStill(Math.ceil(fingertip.gateRemainingMs / 1000));
   }
   return heartStrings.placement[fingertip?.placement ?? 'coverLens'];
 }
@@ -65,7 +65,7 @@ function getAdvice(state: HeartState): string {
 export function CameraCheck(): ReactElement {
   const advice = useAppStore('heart', getAdvice);
   const notice = useSignalNotice();
-  if (notice?.kind === 'heat' || notice?.kind === 'resting')
+  if (notice?.hasHeatWarning || notice?.kind === 'cooldown')
     return <SignalNoticeContent notice={notice} />;
   return (
     <>

@@ -29,7 +29,7 @@ function Explanation({
 
 type SourceDetailProps = { kind: SourceKind; isSelected: boolean };
 
-/** The live check of a source, or what stands in its way and how to resolve that. */
+/** The live check of a source, or its blocker with the action that resolves it. */
 export function SourceDetail({ kind, isSelected }: SourceDetailProps): ReactElement | null {
   const heart = useRuntime().stores.heart.getState();
   const availability = useAppStore('heart', (state) => state.availability[kind]);

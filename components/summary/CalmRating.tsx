@@ -30,7 +30,7 @@ export function CalmRating({ value, onChange }: CalmRatingProps): ReactElement {
           <Touchable
             key={rating}
             role="radio"
-            aria-label={strings.calmOption(rating)}
+            aria-label={strings.formatCalmOption(rating)}
             aria-checked={rating === value}
             onPress={() => onChange(rating === value ? null : rating)}
             style={[

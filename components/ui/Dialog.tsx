@@ -45,6 +45,7 @@ export function Dialog({
       onRequestClose={onDismiss}
     >
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         style={{ backgroundColor: palette.scrim }}
         contentContainerStyle={[layoutStyles.center, styles.scrim, padding]}
       >

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CORNER } from '@/constants/metrics';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppearance } from '@/hooks/useAppearance';
 
 import { AppText } from './AppText';
@@ -22,6 +23,14 @@ type StepperFieldProps = {
 export function StepperField(props: StepperFieldProps): ReactElement {
   const { label, value, decreaseLabel, increaseLabel, isAtMinimum, isAtMaximum, onStep } = props;
   const { palette } = useAppearance();
+  const [hasStepped, setHasStepped] = useState(false);
+  useAnnouncement(hasStepped ? value : null);
+
+  function stepValue(direction: -1 | 1): void {
+    setHasStepped(true);
+    onStep(direction);
+  }
+
   return (
     <View role="group" aria-label={label} style={layoutStyles.wrapRow}>
       <FieldLabel label={label} />
@@ -30,16 +39,16 @@ export function StepperField(props: StepperFieldProps): ReactElement {
           icon="remove"
           label={decreaseLabel}
           disabled={isAtMinimum}
-          onPress={() => onStep(-1)}
+          onPress={() => stepValue(-1)}
         />
-        <AppText variant="subheading" isCentered aria-live="polite" style={styles.value}>
+        <AppText variant="subheading" isCentered style={styles.value}>
           {value}
         </AppText>
         <IconAction
           icon="add"
           label={increaseLabel}
           disabled={isAtMaximum}
-          onPress={() => onStep(1)}
+          onPress={() => stepValue(1)}
         />
       </View>
     </View>

@@ -29,13 +29,13 @@ function InstrumentRing({ motion, color, index }: VisualProps & { index: number 
   const pose = useDerivedValue(() => {
     const rippleStart = ((1 - RIPPLE_WIDTH) * index) / (RING_COUNT - 1);
     const rippleProgress = clampValue((beatProgress.get() - rippleStart) / RIPPLE_WIDTH, 0, 1);
-    const lift = Math.sin(Math.PI * rippleProgress);
+    const rippleAmplitude = Math.sin(Math.PI * rippleProgress);
     const drift = Math.sin(positionMs.get() / (2300 + 410 * index) + 2.4 * index);
     const misalignment = (1 - coherenceLevel.get()) * drift * MAX_MISALIGNMENT_DEGREES;
     return {
-      scale: 1 + 0.045 * lift,
+      scale: 1 + 0.045 * rippleAmplitude,
       rotation: positionMs.get() * ROTATION_DEGREES_PER_MS + misalignment,
-      opacity: 0.7 - 0.085 * index + 0.3 * lift,
+      opacity: 0.7 - 0.085 * index + 0.3 * rippleAmplitude,
     };
   });
 

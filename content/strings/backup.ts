@@ -5,7 +5,7 @@ export const backupStrings = {
   imported: 'Backup imported',
   preview: {
     title: 'Replace your data?',
-    message: (date: string): string =>
+    formatMessage: (date: string): string =>
       `This backup is from ${date}. It replaces the progress, scripts and settings on this phone.`,
     position: 'Program',
     sessionLogs: 'Sessions',
@@ -23,7 +23,7 @@ export const backupStrings = {
     foreign: 'It is not an Evenswell backup.',
     newerVersion: 'It comes from a newer version of Evenswell. Update the app first.',
   },
-  tooLarge: (limitMb: number): string => `It is over the ${limitMb} MB limit for a backup.`,
+  formatTooLarge: (limitMb: number): string => `It is over the ${limitMb} MB limit for a backup.`,
   recordNames: {
     header: 'The top of the file',
     profile: 'The profile',
@@ -33,6 +33,10 @@ export const backupStrings = {
     spaceChecks: 'The Space list',
     scripts: 'The script list',
   },
-  invalidRecord: (recordName: string, position: number | null, field: string | null): string =>
+  formatInvalidRecord: (
+    recordName: string,
+    position: number | null,
+    field: string | null
+  ): string =>
     `${recordName} has a missing or invalid ${field === null ? 'value' : `“${field}”`}${position === null ? '' : ` in entry ${position}`}.`,
 } as const;

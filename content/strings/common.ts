@@ -19,10 +19,11 @@ export const commonStrings = {
   help: 'Help',
   quickReset: 'Quick Reset',
   openSettings: 'Open settings',
-  sessionName: (dayNumber: number | null): string =>
+  formatSessionName: (dayNumber: number | null): string =>
     dayNumber === null ? 'Maintenance' : `Day ${dayNumber}`,
-  minutes: (minutes: number): string => (minutes < 1 ? '< 1 min' : `${Math.floor(minutes)} min`),
-  countOfTotal: (count: number, total: number): string => `${count} of ${total}`,
+  formatMinutes: (minutes: number): string =>
+    minutes < 1 ? '< 1 min' : `${Math.floor(minutes)} min`,
+  formatCountOfTotal: (count: number, total: number): string => `${count} of ${total}`,
   phases: {
     breath: 'Paced breathing',
     visualize: 'Heart focus',

@@ -3,12 +3,12 @@ export const heartStrings = {
   heartRate: 'Heart rate',
   simulatedHeartRate: 'Simulated heart rate',
   bpm: 'bpm',
-  rateLabel: (name: string, bpm: number | null): string =>
+  formatRateLabel: (name: string, bpm: number | null): string =>
     bpm === null ? `${name}: no reading` : `${name}: ${bpm} beats a minute`,
   coherence: 'Coherence',
   simulatedCoherence: 'Simulated coherence',
   estimatedCoherence: 'Coherence · Estimate',
-  coherenceStatus: { warmingUp: 'Warming up', insufficientData: 'No score yet' },
+  coherenceStatus: { warmingUp: 'Warming up', insufficientData: 'No score' },
   bands: { low: 'Low', medium: 'Medium', high: 'High' },
   availability: {
     available: 'Available',
@@ -31,8 +31,8 @@ export const heartStrings = {
   weakTitle: 'Adjust your finger',
   heatTitle: 'Rest your finger',
   heatMessage: 'The flash has been on for 10 minutes and can get hot.',
-  restingTitle: 'The light is resting',
-  restingMessage: 'Lift your finger. Your practice still counts.',
+  cooldownTitle: 'The light is resting',
+  cooldownMessage: 'Lift your finger. Your practice still counts.',
   placement: {
     coverLens: 'Cover the lens and flash with your fingertip',
     pressLighter: 'Press more lightly',

@@ -8,11 +8,11 @@ export const helpStrings = {
     body: 'If you are in danger, have chest pain or think you might harm yourself, get help from a person now.',
     withoutNumbers: 'Call your local emergency number.',
     emergency: 'Emergency services',
-    call: (number: string): string => `Call ${number}`,
-    text: (number: string): string => `Text ${number}`,
-    cannotOpen: (number: string): string =>
+    formatCall: (number: string): string => `Call ${number}`,
+    formatText: (number: string): string => `Text ${number}`,
+    formatCannotOpen: (number: string): string =>
       `This device cannot do that. Use ${number} from a phone.`,
-    region: (name: string): string => `Region: ${name}`,
+    formatRegion: (name: string): string => `Region: ${name}`,
     changeRegion: 'Change region',
     regionTitle: 'Where are you?',
     deviceRegion: 'Same as my phone',

@@ -1,6 +1,6 @@
 export const playerStrings = {
   leadIn: 'Settle in',
-  timeLeft: (time: string): string => `${time} left`,
+  formatTimeLeft: (time: string): string => `${time} left`,
   sessionProgress: 'Session progress',
   controls: {
     haptics: 'Haptics',
@@ -21,7 +21,7 @@ export const playerStrings = {
   endDialog: {
     title: 'End this session?',
     completed: 'You have practised enough for this session to count.',
-    incomplete: (minutes: number): string =>
+    formatIncomplete: (minutes: number): string =>
       `If you end now, your minutes are saved but the session does not count as complete. That takes about ${minutes} more min.`,
     unreachable: 'Your minutes are saved. The session does not count as complete.',
     confirm: 'End session',

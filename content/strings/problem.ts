@@ -18,6 +18,6 @@ export const problemStrings = {
     },
   },
   skippedTitle: 'Some data did not open',
-  skippedMessage: (count: number): string =>
+  formatSkippedMessage: (count: number): string =>
     `${formatCount(count, 'saved item')} could not be read. Everything else is here.`,
 } as const;

@@ -7,17 +7,17 @@ export const progressStrings = {
   grid: {
     title: 'Your 28 days',
     maintenanceTitle: 'Your last four weeks',
-    doneCount: (count: number): string => `${count} done`,
+    formatDoneCount: (count: number): string => `${count} done`,
     states: { done: 'Done', missed: 'Missed', today: 'Today', future: 'Future' },
     restDay: 'Rest day',
     empty: 'Your first session starts the grid',
-    start: 'Start session',
+    start: 'Go to day 1',
   },
   sessions: {
     none: 'No session on this date.',
     completed: 'Completed',
     incomplete: 'Ended early',
-    calm: (rating: number): string => `Calm ${rating} of 5`,
+    formatCalm: (rating: number): string => `Calm ${rating} of 5`,
   },
   trend: {
     title: 'Last 28 days',
@@ -26,9 +26,9 @@ export const progressStrings = {
     calmAxis: 'Calm',
     today: 'Today',
     empty: 'Your minutes and calm ratings gather here.',
-    minutesSummary: (minutes: number, dayCount: number): string =>
+    formatMinutesSummary: (minutes: number, dayCount: number): string =>
       `${formatCount(minutes, 'minute')} over ${formatCount(dayCount, 'day')}.`,
-    calmSummary: (calm: number): string => `Average calm ${calm.toFixed(1)} of 5.`,
+    formatCalmSummary: (calm: number): string => `Average calm ${calm.toFixed(1)} of 5.`,
   },
   calm: {
     title: 'Calm and your baseline',
@@ -39,8 +39,8 @@ export const progressStrings = {
   },
   weeks: {
     title: 'Your weeks',
-    caption: (target: number): string => `A week is kept at ${target} sessions`,
+    formatCaption: (target: number): string => `A week is kept at ${target} sessions`,
     thisWeek: 'This week',
-    weekOf: (date: string): string => `Week of ${date}`,
+    formatWeekOf: (date: string): string => `Week of ${date}`,
   },
 } as const;

@@ -2,7 +2,7 @@ export const reminderStrings = {
   title: 'Reminder',
   enable: 'Remind me to practise',
   hints: { program: 'Once a day', maintenance: 'Monday, Wednesday and Friday' },
-  hintWithTime: (days: string, time: string): string => `${days}, at ${time}`,
+  formatHintWithTime: (days: string, time: string): string => `${days}, at ${time}`,
   hour: { label: 'Hour', decreaseLabel: 'One hour earlier', increaseLabel: 'One hour later' },
   minute: {
     label: 'Minute',

@@ -6,8 +6,8 @@ export const scriptStrings = {
   create: 'New',
   empty: 'Write your first reframe',
   detailTitle: 'Script',
-  builtInCaption: (minutes: number): string => `Built in · about ${minutes} min`,
-  ownCaption: (minutes: number): string => `Yours · about ${minutes} min`,
+  formatBuiltInCaption: (minutes: number): string => `Built in · about ${minutes} min`,
+  formatOwnCaption: (minutes: number): string => `Yours · about ${minutes} min`,
   missing: 'This script is no longer here',
   play: 'Play aloud',
   stop: 'Stop',
@@ -35,8 +35,8 @@ export const scriptStrings = {
         empty: 'Write a few words first',
       },
     },
-    counter: (count: number, limit: number): string => `${count} / ${limit}`,
-    tooLong: (excessCount: number): string =>
+    formatCounter: (count: number, limit: number): string => `${count} / ${limit}`,
+    formatTooLong: (excessCount: number): string =>
       `Shorten this by ${formatCount(excessCount, 'character')}`,
     discardDialog: {
       title: 'Discard your changes?',

@@ -36,7 +36,7 @@ export const sourceCheckStrings = {
   },
   ready: 'Good signal',
   failed: 'This source stopped unexpectedly.',
-  holdStill: (seconds: number): string =>
+  formatHoldStill: (seconds: number): string =>
     `Hold still, ${seconds} more second${seconds === 1 ? '' : 's'}`,
   readyToBegin: 'Ready when you are',
   placementMeter: 'Finger placement',

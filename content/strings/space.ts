@@ -1,6 +1,7 @@
 export const spaceStrings = {
   title: 'Your room today',
-  caption: (date: string, count: number, total: number): string => `${date} · ${count} of ${total}`,
+  formatCaption: (date: string, count: number, total: number): string =>
+    `${date} · ${count} of ${total}`,
   note: 'Why it helps',
   items: {
     light: {

@@ -1,5 +1,5 @@
 export const summaryStrings = {
-  completedTitle: (dayNumber: number | null): string =>
+  formatCompletedTitle: (dayNumber: number | null): string =>
     dayNumber === null ? 'Session done' : `Day ${dayNumber} done`,
   sessionEnded: 'Session ended',
   completedMessage: 'Take a moment before you stand up.',
@@ -11,7 +11,7 @@ export const summaryStrings = {
   calmCaption: 'Optional',
   calmLowest: 'Not at all',
   calmHighest: 'Very calm',
-  calmOption: (rating: number): string => `Calm ${rating} of 5`,
+  formatCalmOption: (rating: number): string => `Calm ${rating} of 5`,
   completion: {
     title: '28 days done',
     message: 'You know the whole practice now, and it is yours to keep.',

@@ -53,7 +53,10 @@ export function createLiveReadingTracker(source: SourceKind): LiveReadingTracker
       samples.push(sample);
       latestRate = { bpm: Math.round(sample.bpm), expiryMs: nowMs + staleTimeoutMs };
     },
-    restartWarmUp: (nowMs) => coherenceTracker.restartWarmUp(nowMs),
+    restartWarmUp(nowMs) {
+      samples = [];
+      coherenceTracker.restartWarmUp(nowMs);
+    },
     expireRate() {
       latestRate = null;
     },

@@ -13,24 +13,24 @@ export interface TorchTimer {
 export function createTorchTimer(clock: Clock): TorchTimer {
   let isTorchOn = false;
   let changedAtMs = 0;
-  let earlierOnMs = 0;
+  let accumulatedOnMs = 0;
 
   function getOnMs(): number {
     const sinceChangeMs = clock.getMonotonicMs() - changedAtMs;
-    if (isTorchOn) return earlierOnMs + sinceChangeMs;
-    return sinceChangeMs >= COOLDOWN_MS ? 0 : earlierOnMs;
+    if (isTorchOn) return accumulatedOnMs + sinceChangeMs;
+    return sinceChangeMs >= COOLDOWN_MS ? 0 : accumulatedOnMs;
   }
 
   return {
     setTorchOn(isOn) {
       if (isOn === isTorchOn) return;
-      earlierOnMs = getOnMs();
+      accumulatedOnMs = getOnMs();
       changedAtMs = clock.getMonotonicMs();
       isTorchOn = isOn;
     },
     isWarningDue: () => isTorchOn && getOnMs() >= HEAT_WARNING_MS,
     restartCount() {
-      earlierOnMs = 0;
+      accumulatedOnMs = 0;
       changedAtMs = clock.getMonotonicMs();
     },
   };

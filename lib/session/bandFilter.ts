@@ -1,6 +1,6 @@
 import type { CoherenceBand } from '@/lib/signal/coherenceTracker';
 
-/** A band must hold this long to replace the stable one, so a score on a boundary stays quiet. */
+/** A band must hold this long to replace the stable one, which debounces a score on a boundary. */
 const BAND_DWELL_MS = 10_000;
 const BAND_RANKS: Record<CoherenceBand, number> = { low: 0, medium: 1, high: 2 };
 

@@ -43,10 +43,19 @@ export function createCuePlayer(options: CuePlayerOptions): CuePlayer {
   let caption: { text: string; endMs: number } | null = null;
   let stopNarration: StopNarration | undefined;
   let cancelHaptics: CancelTimer | undefined;
+  let hadHeatWarning = false;
 
   function playPacingCue(cue: PacingCue): void {
     if (settings.tonesOn) services.audio.playTone(cue);
     if (getChannels().isHapticsOn) cancelHaptics = playHapticPattern(services, cue);
+  }
+
+  /** Reaches a user whose eyes are closed and whose voice guidance is off. */
+  function playHeatWarningCue(): void {
+    if (settings.tonesOn) services.audio.playTone('bandDown');
+    if (!getChannels().isHapticsOn) return;
+    cancelHaptics?.();
+    cancelHaptics = playHapticPattern(services, 'heatWarning');
   }
 
   function playUtterance({ kind, text }: Utterance, atMs: number): void {
@@ -67,6 +76,9 @@ export function createCuePlayer(options: CuePlayerOptions): CuePlayer {
       if (startingStep) playPacingCue(startingStep);
 
       const live = options.getLiveContext();
+      if (live.hasHeatWarning && !hadHeatWarning) playHeatWarningCue();
+      hadHeatWarning = live.hasHeatWarning;
+
       const bandChange = bandFilter.pushBand(live.measuredBand, services.clock.getMonotonicMs());
       if (bandChange && settings.bandChimeOn) services.audio.playTone(bandChange);
 

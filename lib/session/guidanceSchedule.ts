@@ -91,8 +91,8 @@ export function createDailySchedule(
   const bandSlotsMs = phaseLines.slice(0, -1).flatMap(({ atMs }, index) => {
     const { kind } = plan.phases[getPhaseIndex(plan, atMs)];
     const nextAtMs = phaseLines[index + 1].atMs;
-    const hasRoom = BAND_LINE_PHASES.includes(kind) && nextAtMs - atMs >= MIN_BAND_SLOT_GAP_MS;
-    return hasRoom ? [interpolateCycleStart(plan, atMs, nextAtMs, 0.5)] : [];
+    const isEligible = BAND_LINE_PHASES.includes(kind) && nextAtMs - atMs >= MIN_BAND_SLOT_GAP_MS;
+    return isEligible ? [interpolateCycleStart(plan, atMs, nextAtMs, 0.5)] : [];
   });
 
   return {

@@ -6,7 +6,7 @@ import { createNoFingerScene } from '@/dev/camera/noFingerScene';
 import { createSyntheticFingertip } from '@/dev/camera/syntheticFingertip';
 import { createRandom } from '@/lib/random';
 
-import { pressControl, renderApp, runAndSettle } from './renderApp';
+import { openTab, pressControl, renderApp, runAndSettle } from './renderApp';
 
 const ACTION_COUNT = 150;
 const SEEDS = [1, 2, 3, 4];
@@ -106,7 +106,7 @@ test.each(SEEDS)(
       );
       if (label) await pressControl(label);
     }
-    await pressControl('Home', 'tab');
+    await openTab('Home');
     expect(app.listActiveResources()).toEqual([]);
     expect(sessionIds.size).toBeGreaterThan(0);
     const { sessionLogs, resetLogs } = app.getPractice();

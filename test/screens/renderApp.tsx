@@ -1,4 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { RuntimeContext } from '@/hooks/useRuntime';
 import { createFakeApp, type FakeAppOptions } from '@/test/fakes/fakeApp';
@@ -13,6 +14,10 @@ export async function runAndSettle(action: () => unknown) {
 
 export function pressControl(name: string | RegExp, role = 'button') {
   return runAndSettle(() => fireEvent.press(screen.getAllByRole(role, { name }).at(-1)));
+}
+
+export function openTab(name: string) {
+  return pressControl(name, Platform.OS === 'ios' ? 'button' : 'tab');
 }
 
 export async function renderApp(options?: FakeAppOptions) {

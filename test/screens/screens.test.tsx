@@ -2,9 +2,10 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { redirectSystemPath } from '@/app/+native-intent';
 import { createNoFingerScene } from '@/dev/camera/noFingerScene';
+import { createFakeApp } from '@/test/fakes/fakeApp';
 import { createFakeStorage } from '@/test/fakes/fakeStorage';
 
-import { pressControl, renderApp, runAndSettle } from './renderApp';
+import { openTab, pressControl, renderApp, runAndSettle } from './renderApp';
 
 function expectText(text: string | RegExp) {
   expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
@@ -70,7 +71,7 @@ test('day 28 passes through four phases, the summary and the completion screen',
 
 test('Progress shows maintenance weeks and the sessions of a date', async () => {
   await renderApp({ completedCount: 34 });
-  await pressControl('Progress', 'tab');
+  await openTab('Progress');
   expectText('This week');
   await pressControl(/, Done$/);
   expectText(/Completed · /);
@@ -78,7 +79,7 @@ test('Progress shows maintenance weeks and the sessions of a date', async () => 
 
 test('Space saves a check for today and expands its note', async () => {
   const app = await renderApp();
-  await pressControl('Space', 'tab');
+  await openTab('Space');
   await pressControl('Sound', 'checkbox');
   await pressControl('Why it helps: Sound');
   expectText(/^Words and alerts/);
@@ -90,7 +91,7 @@ test('Space saves a check for today and expands its note', async () => {
 
 test('a draft survives Back and a Quick Reset, and playback stops in the background', async () => {
   const app = await renderApp();
-  await pressControl('Scripts', 'tab');
+  await openTab('Scripts');
   await pressControl('New');
   fireEvent.changeText(screen.getByLabelText('Title'), 'Draft');
   fireEvent.changeText(screen.getByLabelText('Body'), 'One. Two.');
@@ -110,7 +111,7 @@ test('a draft survives Back and a Quick Reset, and playback stops in the backgro
 
 test('Settings changes each kind of value, and opens Privacy', async () => {
   const app = await renderApp();
-  await pressControl('Settings', 'tab');
+  await openTab('Settings');
   for (const name of ['No hold', 'Watch', 'Light', 'Largest']) await pressControl(name, 'radio');
   for (const name of ['Tones', 'Count every breath', 'Remind me to practise'])
     await pressControl(name, 'switch');
@@ -137,7 +138,7 @@ test('Settings changes each kind of value, and opens Privacy', async () => {
 test('a sensor is found, remembered and forgotten', async () => {
   const app = await renderApp();
   app.bluetooth.setMode('poweredOff');
-  await pressControl('Settings', 'tab');
+  await openTab('Settings');
   await pressControl(/^Bluetooth sensor/);
   await pressControl('Search for sensors');
   expectText(/^Bluetooth is off/);
@@ -180,13 +181,49 @@ test('unreadable storage blocks the app until a retry succeeds', async () => {
 test('a render error shows the error screen, and retry returns to the app', async () => {
   jest.spyOn(console, 'error').mockImplementation();
   const app = await renderApp();
-  const getRegionCode = jest.spyOn(app.system, 'getRegionCode').mockImplementation(() => {
+  const interceptBackPress = jest.spyOn(app.system, 'interceptBackPress').mockImplementation(() => {
     throw new Error('injected render failure');
   });
-  await pressControl('Help');
+  await pressControl('Quick Reset');
   expectText('Something went wrong');
-  getRegionCode.mockRestore();
+  expectText('Call 999');
+  expect(app.listActiveResources()).toEqual([]);
+  interceptBackPress.mockRestore();
   await pressControl('Try again');
   expect(screen.queryByText('Something went wrong')).toBeNull();
   expect(screen.getByTestId('top-bar')).toBeOnTheScreen();
+});
+
+test('the gauge shows no score while the finger is lifted', async () => {
+  const app = await renderApp();
+  await runAndSettle(() => app.getSession().startSession('camera'));
+  await app.runSeconds(90);
+  expectText('High');
+  app.camera.setFrameGenerator(createNoFingerScene());
+  await app.runSeconds(4);
+  expectText('No score');
+
+  await app.skipSeconds(510);
+  await app.runSeconds(14);
+  for (const text of ['Adjust your finger', 'Rest the light', 'Use simulated']) expectText(text);
+});
+
+test('an unconfirmed skip is withdrawn when its phase ends', async () => {
+  const app = await renderApp({ completedCount: 7 });
+  await runAndSettle(() => app.getSession().startSession('simulated'));
+  await pressControl('Skip');
+  expectText('Skip this phase?');
+  await app.skipSeconds(725);
+  expect(screen.queryByText('Skip this phase?')).toBeNull();
+});
+
+test('a session from an earlier date can be saved but not resumed', async () => {
+  const killedApp = createFakeApp();
+  killedApp.getSession().startSession('simulated');
+  const app = await renderApp({ storage: killedApp.storage, startDate: new Date(2027, 0, 7, 9) });
+  expect(screen.queryByText('Resume session')).toBeNull();
+  await pressControl('Save as it is');
+  await pressControl('Save');
+  expect(app.getPractice().sessionLogs).toMatchObject([{ localDate: '2027-01-04' }]);
+  expectText(/^Start session/);
 });

@@ -57,15 +57,16 @@ test('the heat warning comes at 10 minutes, and a rest keeps credit and raises n
   expect(app.getHeart().hasHeatWarning).toBe(true);
   await app.runSeconds(30);
   expect(app.getSpokenText().split(notices.heatWarning)).toHaveLength(2);
+  expect(app.audio.tones.filter((tone) => tone.name === 'bandDown')).toHaveLength(1);
 
-  app.getHeart().setTorchResting(true);
+  app.getHeart().setCooldownActive(true);
   await app.runSeconds(90);
   expect(app.camera.isTorchOn()).toBe(false);
   expect(app.getHeart()).toMatchObject({ hasHeatWarning: false, signal: 'off', bpm: null });
   expect(app.getSession().active?.progress.practisedMsByPhase).toEqual([720_000]);
   expect(app.getSpokenText()).not.toMatch(/dropped out|Adjust your finger/);
 
-  app.getHeart().setTorchResting(false);
+  app.getHeart().setCooldownActive(false);
   await app.runSeconds(15);
   expect(app.getHeart()).toMatchObject({ signal: 'live', coherence: { status: 'warmingUp' } });
 });

@@ -1,5 +1,5 @@
 import { getBreathStep } from '@/lib/session/sessionPlan';
-import { createFakeApp, type FakeAppOptions } from '@/test/fakes/fakeApp';
+import { createFakeApp, type FakeApp, type FakeAppOptions } from '@/test/fakes/fakeApp';
 
 function startSimulatedSession(options?: FakeAppOptions) {
   const app = createFakeApp(options);
@@ -136,11 +136,11 @@ test('a paused session holds the lock, and a restart releases it', () => {
 });
 
 test('a killed session loses under 15 s, and keeps its date, pace and simulated label', async () => {
-  const app = startSimulatedSession();
+  const app = startSimulatedSession({ startDate: new Date(2027, 0, 4, 23, 45) });
   await app.runSeconds(609);
   const relaunched = createFakeApp({
     storage: app.storage,
-    startDate: new Date(2027, 0, 5, 9),
+    startDate: new Date(2027, 0, 5, 0, 10),
     settings: { breathPattern: 'noHold' },
     wearableBpm: 60,
   });
@@ -203,3 +203,37 @@ test.each([
     expect(app.listActiveResources()).toEqual([]);
   }
 );
+
+function returnFromBackground(app: FakeApp, returnDate: Date) {
+  app.lifecycle.setForeground(false);
+  app.clock.setDate(returnDate);
+  app.lifecycle.setForeground(true);
+}
+
+test('a paused session waits for the rest of its date, with a new warm-up, and then ends', async () => {
+  const app = startSimulatedSession();
+  await app.runSeconds(100);
+  returnFromBackground(app, new Date(2027, 0, 4, 21));
+  expect(app.getSession().active?.progress.status).toBe('paused');
+  expect(app.getHeart()).toMatchObject({ coherence: { status: 'warmingUp' }, waveSegments: [] });
+
+  returnFromBackground(app, new Date(2027, 0, 7, 9));
+  expect(app.getSummary().endedSession).toMatchObject({
+    localDate: '2027-01-04',
+    practisedMsByPhase: [100_000],
+  });
+});
+
+test('a Quick Reset has one log across a pause, and releases the lock when it is abandoned', async () => {
+  const app = createFakeApp();
+  app.getSession().startQuickReset();
+  returnFromBackground(app, new Date(2027, 0, 4, 7, 5));
+  expect(app.getPractice().resetLogs).toMatchObject([{ completed: false }]);
+  app.getSession().dispatchEvent('resume');
+  await app.runSeconds(60);
+  expect(app.getPractice().resetLogs).toMatchObject([{ completed: true }]);
+
+  app.getSession().startQuickReset();
+  returnFromBackground(app, new Date(2027, 0, 4, 9));
+  expect(app.listActiveResources()).toEqual([]);
+});
