@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 
 import { TOUCH_TARGET_SIZE } from '@/constants/metrics';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useRuntime } from '@/hooks/useRuntime';
 
 type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
@@ -18,8 +19,10 @@ type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
 /** The base of every control: a full-size touch target with visible and haptic feedback. */
 export function Touchable({ onPress, style, ...pressableProps }: TouchableProps): ReactElement {
   const { services, stores } = useRuntime();
+  const { recordTouch, consumeStrayTap } = useDoubleTapGuard();
 
   function handlePress(): void {
+    if (consumeStrayTap()) return;
     const { active, isHapticsOn } = stores.session.getState();
     if (active ? isHapticsOn : stores.settings.getState().settings.hapticsDefault) {
       services.haptics.playImpact('light');
@@ -30,6 +33,7 @@ export function Touchable({ onPress, style, ...pressableProps }: TouchableProps)
   return (
     <Pressable
       role="button"
+      onTouchStart={recordTouch}
       onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
