@@ -117,11 +117,12 @@ export function createHeartStore({
 
     function openConnection(kind: SourceKind): LiveConnection {
       return createLiveConnection(clock, kind, sources[kind], {
-        onSnapshot: (snapshot) =>
-          set({
-            ...snapshot,
-            hasHeatWarning: snapshot.signal !== 'failed' && torchTimer.isWarningDue(),
-          }),
+        onSnapshot(snapshot) {
+          const hasHeatWarning = snapshot.signal !== 'failed' && torchTimer.isWarningDue();
+          // The warning says to lift the finger, so doing that turns the torch off.
+          if (hasHeatWarning && snapshot.signal === 'weak') get().setCooldownActive(true);
+          else set({ ...snapshot, hasHeatWarning });
+        },
         onBeat: beats.emit,
         onFingertip: (fingertip) => set({ fingertip }),
         onBlocker: (blocker) => setAvailability(kind, blocker),

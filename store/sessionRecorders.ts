@@ -32,11 +32,10 @@ export function createDailyRecorder(
   const identity = recovered ?? {
     sessionId: createId(),
     dayNumber: getProgramPosition(sessionLogs).currentDay,
-    breathPattern: settings.breathPattern,
     startedAt: startDate.toISOString(),
     localDate: getLocalDate(startDate),
   };
-  const run = createDailyRun(identity, sessionLogs, settings);
+  const run = createDailyRun(identity.dayNumber, sessionLogs, settings);
   let wasSimulated = recovered?.source === 'simulated';
   let savedAtMs = -Infinity;
 

@@ -93,7 +93,6 @@ export const checkpointSchema = z.strictObject({
   sessionId: idSchema,
   /** Null in maintenance. */
   dayNumber: dayNumberSchema.nullable(),
-  breathPattern: z.enum(BREATH_PATTERN_IDS),
   startedAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
   localDate: z.iso.date(),

@@ -1,9 +1,9 @@
 import { computeSum } from '@/lib/math';
 import type { Checkpoint, SessionLog } from '@/lib/persistence/schemas';
+import { getSessionContent } from '@/lib/program/sessionContent';
 
-import type { SessionPlan } from './sessionPlan';
+import { createSessionPlan, type SessionPlan } from './sessionPlan';
 import { reduceSessionProgress, type SessionCredit, type SessionProgress } from './sessionProgress';
-import { createDailyPlan } from './sessionRun';
 
 const COMPLETION_PERCENT = 80;
 
@@ -28,7 +28,8 @@ export function wouldSkipPreventCompletion(plan: SessionPlan, progress: SessionP
 }
 
 export function createSessionLog(checkpoint: Checkpoint): SessionLog {
-  const plan = createDailyPlan(checkpoint);
+  // Phase lengths are the same for every breath pattern and maintenance variant.
+  const plan = createSessionPlan(getSessionContent(checkpoint.dayNumber, []).phases, 'standard');
   const completedPhases = plan.phases.filter(
     ({ startMs, endMs }, index) =>
       checkpoint.practisedMsByPhase[index] >= getRequiredMs(endMs - startMs)

@@ -2,6 +2,7 @@ import type { CancelTimer } from '@/lib/clock';
 import type { Settings } from '@/lib/persistence/schemas';
 import type { AppServices } from '@/lib/services';
 import type { Narrator, StopNarration } from '@/lib/speech/narrator';
+import { estimateSpeechMs } from '@/lib/speech/speechDuration';
 
 import { createBandFilter } from './bandFilter';
 import type { GuidanceSchedule } from './guidanceSchedule';
@@ -9,8 +10,8 @@ import { playHapticPattern, type PacingCue } from './hapticPatterns';
 import { getBreathStep, getPhaseIndex, type SessionPlan } from './sessionPlan';
 import { createUtteranceSelector, type LiveContext, type Utterance } from './utteranceSelector';
 
-/** How long the caption of a notice or band line stays. A scripted line stays for its phase. */
-const LIVE_CAPTION_MS = 14_000;
+/** How long the caption of a notice or band line outlasts its speech. */
+const LIVE_CAPTION_MARGIN_MS = 1000;
 
 export type CueChannels = { isVoiceOn: boolean; isHapticsOn: boolean };
 
@@ -58,11 +59,12 @@ export function createCuePlayer(options: CuePlayerOptions): CuePlayer {
     cancelHaptics = playHapticPattern(services, 'heatWarning');
   }
 
-  function playUtterance({ kind, text }: Utterance, atMs: number): void {
+  function playUtterance({ kind, text, captionEndMs }: Utterance, atMs: number): void {
     // The step label on the orb is the caption of a count.
     if (kind !== 'count') {
       const phaseEndMs = plan.phases[getPhaseIndex(plan, atMs)].endMs;
-      caption = { text, endMs: kind === 'line' ? phaseEndMs : atMs + LIVE_CAPTION_MS };
+      const liveEndMs = atMs + estimateSpeechMs(text, voiceRate) + LIVE_CAPTION_MARGIN_MS;
+      caption = { text, endMs: kind === 'line' ? (captionEndMs ?? phaseEndMs) : liveEndMs };
     } else if (stopNarration && narrator.isSpeaking()) {
       return;
     }

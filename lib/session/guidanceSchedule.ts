@@ -22,6 +22,8 @@ export type ScheduledLine = {
   text: string;
   /** Replaces `text` while the screen does not show the user's own heart. */
   noHeartText?: string;
+  /** When the caption is removed. The default is the end of the phase. */
+  captionEndMs?: number;
   resetStep?: ResetStep;
 };
 
@@ -118,7 +120,8 @@ export function createQuickResetSchedule(
   const exhaleLines = content.lines.map((text, index) => {
     const fraction = index / (content.lines.length - 1);
     const cycleStartMs = interpolateCycleStart(plan, leadInMs, totalMs - cycleMs, fraction);
-    return { atMs: cycleStartMs + cycleMs - pattern.exhaleMs, text };
+    const captionEndMs = cycleStartMs + cycleMs;
+    return { atMs: captionEndMs - pattern.exhaleMs, text, captionEndMs };
   });
   return {
     lines: leadInMs > 0 ? [{ atMs: 0, text: content.opening }, ...exhaleLines] : exhaleLines,

@@ -1,5 +1,5 @@
 import quickResetVariants from '@/content/quickReset.json';
-import type { Checkpoint, SessionLog, Settings } from '@/lib/persistence/schemas';
+import type { SessionLog, Settings } from '@/lib/persistence/schemas';
 import { getSessionContent } from '@/lib/program/sessionContent';
 
 import {
@@ -18,20 +18,14 @@ export type SessionRun = {
   schedule: GuidanceSchedule;
 };
 
-type DailySessionKey = Pick<Checkpoint, 'dayNumber' | 'breathPattern'>;
-
-/** Needs no logs, since every maintenance variant has the same timeline. */
-export function createDailyPlan({ dayNumber, breathPattern }: DailySessionKey): SessionPlan {
-  return createSessionPlan(getSessionContent(dayNumber, []).phases, breathPattern);
-}
-
 export function createDailyRun(
-  key: DailySessionKey,
+  dayNumber: number | null,
   logs: readonly SessionLog[],
-  { voiceRate, spokenCount }: Settings
+  { breathPattern, voiceRate, spokenCount }: Settings
 ): SessionRun {
-  const plan = createDailyPlan(key);
-  const schedule = createDailySchedule(plan, getSessionContent(key.dayNumber, logs), {
+  const content = getSessionContent(dayNumber, logs);
+  const plan = createSessionPlan(content.phases, breathPattern);
+  const schedule = createDailySchedule(plan, content, {
     voiceRate,
     countsEveryBreath: spokenCount === 'everyBreath',
   });

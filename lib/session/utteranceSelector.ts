@@ -20,7 +20,11 @@ export type LiveContext = {
   hasHeatWarning: boolean;
 };
 
-export type Utterance = { kind: 'line' | 'notice' | 'band' | 'count'; text: string };
+export type Utterance = {
+  kind: 'line' | 'notice' | 'band' | 'count';
+  text: string;
+  captionEndMs?: number;
+};
 
 export interface UtteranceSelector {
   /** Call once for each whole second of the plan. `step` is the breath step that starts there. */
@@ -83,7 +87,7 @@ export function createUtteranceSelector(
     const line = schedule.lines.find((candidate) => candidate.atMs === atMs);
     if (line) {
       const text = live.isOwnHeartShown ? line.text : (line.noHeartText ?? line.text);
-      return { kind: 'line', text };
+      return { kind: 'line', text, captionEndMs: line.captionEndMs };
     }
     if (atMs < reservedUntilMs) return null;
     const { startMs, endMs } = schedule.countRange;

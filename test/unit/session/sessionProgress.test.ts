@@ -1,16 +1,17 @@
 import fc from 'fast-check';
 
 import { computeSum } from '@/lib/math';
+import { getProgramDay } from '@/lib/program/sessionContent';
 import { getShortfallMs, wouldSkipPreventCompletion } from '@/lib/session/completion';
+import { createSessionPlan } from '@/lib/session/sessionPlan';
 import {
   createSessionProgress,
   reduceSessionProgress,
   type SessionEventType,
 } from '@/lib/session/sessionProgress';
-import { createDailyPlan } from '@/lib/session/sessionRun';
 
 /** Phases of 360, 300, 240 and 300 s, with a 10 s lead-in. */
-const plan = createDailyPlan({ dayNumber: 22, breathPattern: 'standard' });
+const plan = createSessionPlan(getProgramDay(22).phases, 'standard');
 
 function reduceEvents(...events: [SessionEventType, number][]) {
   return events.reduce(

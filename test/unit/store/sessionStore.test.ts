@@ -135,7 +135,7 @@ test('a paused session holds the lock, and a restart releases it', () => {
   expect(relaunched.getSession().active?.kind).toBe('quickReset');
 });
 
-test('a killed session loses under 15 s, and keeps its date, pace and simulated label', async () => {
+test('a killed session loses under 15 s, keeps its date and label, and takes the current pace', async () => {
   const app = startSimulatedSession({ startDate: new Date(2027, 0, 4, 23, 45) });
   await app.runSeconds(609);
   const relaunched = createFakeApp({
@@ -146,7 +146,7 @@ test('a killed session loses under 15 s, and keeps its date, pace and simulated 
   });
   expect(relaunched.getPractice().checkpoint?.practisedMsByPhase).toEqual([600_000]);
   relaunched.getSession().startSession('watch');
-  expect(relaunched.getSession().active?.plan.cycleMs).toBe(14_000);
+  expect(relaunched.getSession().active?.plan.cycleMs).toBe(10_000);
   await relaunched.runSeconds(620);
   relaunched.getSummary().saveSummary();
   expect(relaunched.getPractice().sessionLogs).toMatchObject([
@@ -236,4 +236,16 @@ test('a Quick Reset has one log across a pause, and releases the lock when it is
   app.getSession().startQuickReset();
   returnFromBackground(app, new Date(2027, 0, 4, 9));
   expect(app.listActiveResources()).toEqual([]);
+});
+
+test('a Quick Reset caption that says to breathe out shows only during an exhale', async () => {
+  const app = createFakeApp();
+  const captionedSteps = new Set();
+  app.stores.session.subscribe(({ active }) => {
+    if (active?.caption?.startsWith('Breathe out'))
+      captionedSteps.add(getBreathStep(active.plan, active.progress.planPositionMs));
+  });
+  app.getSession().startQuickReset();
+  await app.runSeconds(60);
+  expect([...captionedSteps]).toEqual(['exhale']);
 });
