@@ -8,20 +8,32 @@ import { PillButton } from '@/components/ui/PillButton';
 import { SPACE } from '@/constants/metrics';
 import { heartStrings } from '@/content/strings/heart';
 import { sourceCheckStrings as strings } from '@/content/strings/sourceCheck';
-import { useAppStore } from '@/hooks/useRuntime';
+import { useAppStore, useRuntime } from '@/hooks/useRuntime';
 import { useSourcePreview } from '@/hooks/useSourcePreview';
-import { SOURCE_KINDS } from '@/lib/sourceKind';
+import { SOURCE_KINDS, type SourceKind } from '@/lib/sourceKind';
+import type { AppStores } from '@/store/appRuntime';
 import { isSourceReady } from '@/store/heartStore';
 
+/** Returns a resumed session's source, or the preferred one, or the last real one if that is blocked. */
+function getInitialKind({ settings, practice, heart }: AppStores): SourceKind {
+  const { checkpoint, sessionLogs } = practice.getState();
+  if (checkpoint) return checkpoint.source;
+  const { preferredSource } = settings.getState().settings;
+  const availability = heart.getState().availability[preferredSource];
+  if (availability !== 'notPermitted' && availability !== 'unsupported') return preferredSource;
+  return sessionLogs.findLast((log) => log.source !== 'simulated')?.source ?? preferredSource;
+}
+
 export default function SourceCheckScreen(): ReactElement {
-  const preferredSource = useAppStore('settings', (state) => state.settings.preferredSource);
+  const { stores } = useRuntime();
+  const [initialKind] = useState(() => getInitialKind(stores));
   const startSession = useAppStore('session', (state) => state.startSession);
-  const [selectedKind, setSelectedKind] = useState(preferredSource);
+  const [selectedKind, setSelectedKind] = useState(initialKind);
   const isReady = useAppStore(
     'heart',
     (state) => state.source === selectedKind && isSourceReady(state)
   );
-  const kinds = [preferredSource, ...SOURCE_KINDS.filter((kind) => kind !== preferredSource)];
+  const kinds = [initialKind, ...SOURCE_KINDS.filter((kind) => kind !== initialKind)];
   useSourcePreview(selectedKind);
 
   return (

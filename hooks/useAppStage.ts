@@ -2,7 +2,7 @@ import { router, useNavigation } from 'expo-router';
 
 import { useAppStore } from './useRuntime';
 
-const STAGE_PATHS = {
+export const STAGE_PATHS = {
   storageProblem: '/storage-problem',
   welcome: '/welcome',
   session: '/session',

@@ -9,7 +9,7 @@ import { useAppStore } from './useRuntime';
 
 /** Below these window sizes, divided by the text scale, layouts switch to their compact form. */
 const NARROW_WIDTH = 330;
-const SHORT_HEIGHT = 640;
+const SHORT_HEIGHT = 760;
 
 export type Appearance = {
   palette: Palette;

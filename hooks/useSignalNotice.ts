@@ -1,7 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
 
 import { commonStrings } from '@/content/strings/common';
-import { heartStrings } from '@/content/strings/heart';
+import { heartStrings as strings } from '@/content/strings/heart';
 import type { HeartState } from '@/store/heartStore';
 
 import { useAppStore, useRuntime } from './useRuntime';
@@ -12,71 +12,60 @@ type NoticeText = {
   message: string;
 };
 
-export type SignalNotice = NoticeText & {
-  /** A heat warning can accompany a notice of another kind. */
-  hasHeatWarning: boolean;
-  actions: { label: string; onPress: () => void }[];
-};
+type NoticeAction = { label: string; onPress: () => void };
 
-function getNoticeText({
-  source,
-  signal,
-  fingertip,
-  hasHeatWarning,
-  isCooldownActive,
-}: HeartState): NoticeText | null {
-  if (source === null) return null;
-  if (isCooldownActive) {
-    return {
-      kind: 'cooldown',
-      title: heartStrings.cooldownTitle,
-      message: heartStrings.cooldownMessage,
-    };
+export type SignalNotice = NoticeText & { actions: NoticeAction[] };
+
+function getNoticeText(state: HeartState): NoticeText | null {
+  const { source, signal } = state;
+  if (source === null || source === 'simulated') return null;
+  if (state.isCooldownActive) {
+    return { kind: 'cooldown', title: strings.cooldownTitle, message: strings.cooldownMessage };
   }
+  if (state.hasHeatWarning)
+    return { kind: 'heat', title: strings.heatTitle, message: strings.heatMessage };
   if (signal === 'weak') {
-    const message = heartStrings.placement[fingertip?.placement ?? 'coverLens'];
-    return { kind: signal, title: heartStrings.weakTitle, message };
+    const message = strings.placement[state.fingertip?.placement ?? 'coverLens'];
+    return { kind: signal, title: strings.weakTitle, message };
   }
-  if (signal !== 'lost' && signal !== 'failed') {
-    return hasHeatWarning
-      ? { kind: 'heat', title: heartStrings.heatTitle, message: heartStrings.heatMessage }
-      : null;
-  }
-  return {
-    kind: signal,
-    title: heartStrings.lostTitles[source],
-    message: heartStrings.lostMessage,
-  };
+  const title = strings.lostTitles[source];
+  if (signal === 'lost') return { kind: signal, title, message: strings.lostMessage };
+  if (signal !== 'failed') return null;
+  const availability = state.availability[source] ?? 'available';
+  const cause = availability === 'available' ? strings.stopped : strings.availability[availability];
+  return { kind: signal, title, message: strings.formatFailure(cause) };
 }
 
-/** Returns what the user needs to know about the heart source now, with the ways to respond. */
+function getNoticeActions(kind: NoticeText['kind'], heart: HeartState): NoticeAction[] {
+  const { source } = heart;
+  const simulateAction: NoticeAction = {
+    label: strings.switchToSimulated,
+    onPress: () => heart.selectSource('simulated'),
+  };
+  switch (kind) {
+    case 'heat':
+      return [
+        { label: strings.restLight, onPress: () => heart.setCooldownActive(true) },
+        { label: strings.keepLight, onPress: heart.dismissHeatWarning },
+      ];
+    case 'cooldown':
+      return [{ label: strings.resumeLight, onPress: () => heart.setCooldownActive(false) }];
+    case 'weak':
+    case 'lost':
+      return [simulateAction];
+    case 'failed':
+      return [
+        source !== null && source !== 'simulated' && heart.availability[source] === 'notPermitted'
+          ? { label: commonStrings.openSettings, onPress: () => heart.openAccessSettings(source) }
+          : { label: commonStrings.retry, onPress: heart.restartSource },
+        simulateAction,
+      ];
+  }
+}
+
+/** Returns the current warning about the heart source, with the actions that answer it. */
 export function useSignalNotice(): SignalNotice | null {
   const text = useAppStore('heart', useShallow(getNoticeText));
-  const hasHeatWarning = useAppStore('heart', (state) => state.hasHeatWarning);
-  const heart = useRuntime().stores.heart.getState();
-  if (!text) return null;
-
-  const simulate = {
-    label: heartStrings.useSimulated,
-    onPress: (): void => heart.selectSource('simulated'),
-  };
-  const actionsByKind: Record<NoticeText['kind'], SignalNotice['actions']> = {
-    heat: [{ label: heartStrings.keepLight, onPress: heart.dismissHeatWarning }],
-    cooldown: [{ label: heartStrings.resumeLight, onPress: () => heart.setCooldownActive(false) }],
-    weak: [simulate],
-    lost: [simulate],
-    failed: [{ label: commonStrings.retry, onPress: heart.restartSource }, simulate],
-  };
-  const actions = actionsByKind[text.kind];
-  if (!hasHeatWarning) return { ...text, hasHeatWarning, actions };
-  const startCooldown = {
-    label: heartStrings.restLight,
-    onPress: (): void => heart.setCooldownActive(true),
-  };
-  return {
-    ...text,
-    hasHeatWarning,
-    message: heartStrings.heatMessage,
-    actions: [startCooldown, ...actions],
-  };
+  const { heart } = useRuntime().stores;
+  return text && { ...text, actions: getNoticeActions(text.kind, heart.getState()) };
 }

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -5,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { BAR_HEIGHT, BAR_INSET, SPACE } from '@/constants/metrics';
 import { useAppearance } from '@/hooks/useAppearance';
+import { applyAlpha } from '@/lib/color';
 
 import { Backdrop } from './Backdrop';
 
@@ -53,6 +55,7 @@ export function Page({
   scrollRef,
   children,
 }: PageProps): ReactElement {
+  const { pageEdge } = useAppearance().palette;
   const { bottom } = useSafeAreaInsets();
   const contentStyle = useContentStyle({ hasHeader: header !== undefined, hasBottomBar });
   return (
@@ -67,8 +70,9 @@ export function Page({
         {children}
       </ScrollView>
       {footer !== undefined && (
-        <View style={[layoutStyles.column, styles.footer, { paddingBottom: bottom + SPACE.md }]}>
-          {footer}
+        <View style={{ backgroundColor: pageEdge, paddingBottom: bottom + SPACE.md }}>
+          <LinearGradient colors={[applyAlpha(pageEdge, 0), pageEdge]} style={styles.footerFade} />
+          <View style={[layoutStyles.column, styles.footer]}>{footer}</View>
         </View>
       )}
     </PageFrame>
@@ -78,6 +82,7 @@ export function Page({
 const styles = StyleSheet.create({
   statusBarCover: { position: 'absolute', top: 0, left: 0, right: 0 },
   content: { flexGrow: 1, gap: SPACE.sm, paddingHorizontal: SPACE.md },
-  aboveFooter: { paddingBottom: SPACE.xxs },
-  footer: { gap: SPACE.xs, paddingTop: SPACE.sm, paddingHorizontal: SPACE.md },
+  aboveFooter: { paddingBottom: SPACE.lg },
+  footerFade: { height: SPACE.lg, marginTop: -SPACE.lg, pointerEvents: 'none' },
+  footer: { gap: SPACE.xs, paddingHorizontal: SPACE.md },
 });

@@ -17,7 +17,7 @@ const strings = homeStrings.recovery;
 
 export function RecoveryCard({ checkpoint }: { checkpoint: Checkpoint }): ReactElement {
   const openSummary = useAppStore('summary', (state) => state.openSummary);
-  const { dayNumber, minutes } = createSessionLog(checkpoint);
+  const { dayNumber, minutes, completed } = createSessionLog(checkpoint);
   const caption = strings.formatCaption(
     commonStrings.formatSessionName(dayNumber),
     commonStrings.formatMinutes(minutes)
@@ -26,11 +26,12 @@ export function RecoveryCard({ checkpoint }: { checkpoint: Checkpoint }): ReactE
   useAppStore('calendar', (state) => state.today);
   const now = useServices().clock.getDate();
   const canResume = !checkpoint.isEnded && canResumeSession(checkpoint, now);
+  const resumeMessage = completed ? strings.completedMessage : strings.message;
 
   return (
     <Panel outline="accent">
       <PanelHeader icon="bookmark" color="accent" title={strings.title} caption={caption} />
-      <AppText>{canResume ? strings.message : strings.saveOnlyMessage}</AppText>
+      <AppText>{canResume ? resumeMessage : strings.saveOnlyMessage}</AppText>
       {canResume && (
         <PillButton
           variant="primary"

@@ -39,9 +39,11 @@ function getProgramOverview(dayNumber: number): Overview {
 
 function getMaintenanceOverview({ logs, today }: History): Overview {
   const weeks = getMaintenanceWeeks(logs, today);
-  const { sessionCount } = weeks[weeks.length - 1];
+  const { sessionCount, isKept } = weeks[weeks.length - 1];
   return {
-    overline: homeStrings.formatMaintenanceCaption(WEEKLY_SESSION_TARGET),
+    overline: isKept
+      ? homeStrings.weekKept
+      : homeStrings.formatMaintenanceCaption(WEEKLY_SESSION_TARGET),
     ring: {
       fraction: sessionCount / WEEKLY_SESSION_TARGET,
       value: `${sessionCount}/${WEEKLY_SESSION_TARGET}`,

@@ -3,6 +3,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { HeartPanel } from '@/components/heart/HeartPanel';
 import { SignalNoticeContent } from '@/components/heart/SignalNoticeContent';
 import { Panel } from '@/components/ui/Panel';
+import { SPACE } from '@/constants/metrics';
 import { playerStrings } from '@/content/strings/player';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppearance } from '@/hooks/useAppearance';
@@ -59,7 +60,7 @@ export function DailyPlayer({ session }: { session: ActiveSession }): ReactEleme
         onCloseEyes={() => setAreEyesClosed(true)}
       >
         {notice && (
-          <Panel outline="warning">
+          <Panel outline="warning" style={hasHeartPanel && { marginBottom: SPACE.xs }}>
             <SignalNoticeContent notice={notice} />
           </Panel>
         )}

@@ -75,7 +75,7 @@ export function EyesClosedView({ session, onWake }: EyesClosedViewProps): ReactE
               </AppText>
             )}
           </View>
-          {notice?.hasHeatWarning && (
+          {notice?.kind === 'heat' && (
             <HoldButton
               label={playerStrings.holdToRestLight}
               onHold={() => setCooldownActive(true)}

@@ -23,7 +23,8 @@ const CAPTION_LINE_COUNT = 3;
 
 function getLabelVariant(visualSize: number): TextVariant {
   if (visualSize >= 400) return 'title';
-  return visualSize >= 280 ? 'heading' : 'label';
+  if (visualSize >= 250) return 'heading';
+  return visualSize >= 190 ? 'subheading' : 'label';
 }
 
 type PlayerStageProps = { session: ActiveSession; onCloseEyes?: () => void };

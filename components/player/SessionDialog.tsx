@@ -32,7 +32,7 @@ export function SessionDialog({
     <Dialog
       title={title}
       message={event === 'end' ? getEndMessage(session) : playerStrings.skipDialog.message}
-      confirmAction={{ label: confirm, variant: 'primary', onPress: onConfirm }}
+      confirmAction={{ label: confirm, onPress: onConfirm }}
       dismissLabel={playerStrings.keepGoing}
       onDismiss={onDismiss}
     />

@@ -8,37 +8,19 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Panel } from '@/components/ui/Panel';
 import { PanelHeader } from '@/components/ui/PanelHeader';
 import { Touchable } from '@/components/ui/Touchable';
-import { BAR_INSET, OUTLINE_WIDTH, SPACE, TOUCH_TARGET_SIZE } from '@/constants/metrics';
 import { commonStrings } from '@/content/strings/common';
 import { progressStrings } from '@/content/strings/progress';
 import type { History } from '@/hooks/useHistory';
 import { formatWeekdayDate } from '@/lib/format';
-import { DAYS_PER_WEEK, type LocalDate } from '@/lib/localDate';
-import { clampValue } from '@/lib/math';
-import { getGridCells, GRID_CELL_STATES, GRID_ROW_COUNT, type GridCell } from '@/lib/program/grid';
+import type { LocalDate } from '@/lib/localDate';
+import { getGridCells, GRID_CELL_STATES, type GridCell } from '@/lib/program/grid';
 import { getProgramPosition } from '@/lib/program/programPosition';
 
 import { DateSessionsDialog } from './DateSessionsDialog';
+import { CELL_PADDING, getGridLayout } from './gridLayout';
 import { GridTile } from './GridTile';
 
 const strings = progressStrings.grid;
-const CELL_PADDING = 3;
-const WEEK_ROW_WIDTH = DAYS_PER_WEEK * TOUCH_TARGET_SIZE + 2 * Math.ceil(OUTLINE_WIDTH);
-
-type GridLayout = { columnCount: number; panelMargin: number; gridMargin: number };
-
-/** Keeps each cell a full touch target by giving up padding, then the gutter, then columns. */
-function getGridLayout(windowWidth: number): GridLayout {
-  const availableMargin = (windowWidth - WEEK_ROW_WIDTH) / 2;
-  if (availableMargin < BAR_INSET)
-    return { columnCount: GRID_ROW_COUNT, panelMargin: 0, gridMargin: -CELL_PADDING };
-  const gutter = availableMargin < SPACE.md + CELL_PADDING ? BAR_INSET : SPACE.md;
-  return {
-    columnCount: DAYS_PER_WEEK,
-    panelMargin: gutter - SPACE.md,
-    gridMargin: clampValue(availableMargin - gutter - SPACE.md, -SPACE.md, -CELL_PADDING),
-  };
-}
 
 function describeCell({ date, dayNumber }: GridCell, stateLabel: string): string {
   const description = `${formatWeekdayDate(date)}, ${stateLabel}`;
@@ -49,7 +31,7 @@ function describeCell({ date, dayNumber }: GridCell, stateLabel: string): string
 
 export function GridCard({ logs, today }: History): ReactElement {
   const [openDate, setOpenDate] = useState<LocalDate | null>(null);
-  const { columnCount, panelMargin, gridMargin } = getGridLayout(useWindowDimensions().width);
+  const { columnCount, gridMargin } = getGridLayout(useWindowDimensions().width);
   const cells = getGridCells(logs, today);
   const { currentDay } = getProgramPosition(logs);
   const isMaintenance = currentDay === null;
@@ -61,7 +43,7 @@ export function GridCard({ logs, today }: History): ReactElement {
     : currentDay - 1;
 
   return (
-    <Panel style={{ marginHorizontal: panelMargin }}>
+    <Panel>
       <PanelHeader
         icon="grid"
         color="accent"
@@ -74,7 +56,7 @@ export function GridCard({ logs, today }: History): ReactElement {
             key={cell.date}
             aria-label={describeCell(cell, stateLabels[cell.state])}
             onPress={() => setOpenDate(cell.date)}
-            style={[styles.cell, { flexBasis: `${Math.floor(99 / columnCount)}%` }]}
+            style={[styles.cell, { flexBasis: `${99 / columnCount}%` }]}
           >
             <GridTile {...cell} />
           </Touchable>
@@ -106,6 +88,6 @@ export function GridCard({ logs, today }: History): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { flexGrow: 1, padding: CELL_PADDING },
+  cell: { flexGrow: 1, minWidth: 0, padding: CELL_PADDING },
   legend: { justifyContent: 'space-between' },
 });

@@ -8,6 +8,8 @@ import { getDayStreak, getStreak } from '@/lib/program/streak';
 
 export function StreakTiles({ logs, today }: History): ReactElement {
   const { current, best, unit } = getStreak(logs, today);
+  const isWeekly = unit === 'week';
+  const bestDayCount = isWeekly ? getDayStreak(logs, today).best : best;
   const stats: Stat[] = [
     {
       icon: 'flame',
@@ -18,13 +20,17 @@ export function StreakTiles({ logs, today }: History): ReactElement {
     {
       icon: 'trophy',
       color: 'visualize',
-      value: formatCount(best, unit),
+      value: formatCount(bestDayCount, 'day'),
       label: strings.bestStreak,
     },
   ];
-  if (unit === 'week') {
-    const value = formatCount(getDayStreak(logs, today).best, 'day');
-    stats.push({ icon: 'ribbon', color: 'warmth', value, label: strings.bestDayStreak });
+  if (isWeekly && best > 0) {
+    stats.push({
+      icon: 'ribbon',
+      color: 'warmth',
+      value: formatCount(best, unit),
+      label: strings.bestWeekStreak,
+    });
   }
   return <StatTiles stats={stats} />;
 }

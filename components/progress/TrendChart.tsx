@@ -17,7 +17,7 @@ const CHART_HEIGHT = 126;
 const PLOT_INSET = 9;
 const PLOT_HEIGHT = CHART_HEIGHT - 2 * PLOT_INSET;
 const GRID_FRACTIONS = [1, 0.5, 0];
-const MINUTES_AXIS_STEP = 24;
+const MINUTES_AXIS_STEP = 10;
 const BAR_WIDTH_RATIO = 0.64;
 
 function getY(fraction: number): number {

@@ -15,6 +15,8 @@ import type { ScriptDraft } from '@/lib/persistence/scriptDraft';
 import { splitSentences } from '@/lib/speech/sentences';
 import { estimateSpeechMs } from '@/lib/speech/speechDuration';
 
+const SENTENCE_TOP_MARGIN = 100;
+
 type ScriptReaderProps = { script: ScriptDraft; isBuiltIn: boolean; header: ReactNode };
 
 export function ScriptReader({
@@ -26,15 +28,16 @@ export function ScriptReader({
   const { sentenceIndex, hasFailed, playText, stopPlayback } = useNarration();
   const sentences = useMemo(() => splitSentences(body), [body]);
   const scrollRef = useRef<ScrollView>(null);
-  const textHeightRef = useRef(0);
+  const textLayoutRef = useRef({ y: 0, height: 0 });
   const minutes = Math.max(1, Math.round(estimateSpeechMs(body, 1) / 60_000));
 
   // Nested text reports no layout, so the sentence's offset is estimated from its character index.
   useEffect(() => {
     if (sentenceIndex === null) return;
     const fraction = sentences.slice(0, sentenceIndex).join('').length / body.length;
+    const { y, height } = textLayoutRef.current;
     scrollRef.current?.scrollTo({
-      y: fraction * textHeightRef.current,
+      y: Math.max(0, y + fraction * height - SENTENCE_TOP_MARGIN),
       animated: !isMotionReduced,
     });
   }, [sentenceIndex, sentences, body, isMotionReduced]);
@@ -71,7 +74,7 @@ export function ScriptReader({
         <AppText
           testID="script-body"
           onLayout={({ nativeEvent }) => {
-            textHeightRef.current = nativeEvent.layout.height;
+            textLayoutRef.current = nativeEvent.layout;
           }}
         >
           {sentences.map((sentence, index) =>

@@ -65,7 +65,7 @@ function getAdvice(state: HeartState): string {
 export function CameraCheck(): ReactElement {
   const advice = useAppStore('heart', getAdvice);
   const notice = useSignalNotice();
-  if (notice?.hasHeatWarning || notice?.kind === 'cooldown')
+  if (notice?.kind === 'heat' || notice?.kind === 'cooldown')
     return <SignalNoticeContent notice={notice} />;
   return (
     <>

@@ -12,7 +12,6 @@ import { SOURCE_BADGES } from '@/constants/icons';
 import { SPACE } from '@/constants/metrics';
 import { heartStrings } from '@/content/strings/heart';
 import { sourceCheckStrings as strings } from '@/content/strings/sourceCheck';
-import { useAppearance } from '@/hooks/useAppearance';
 import { useAppStore } from '@/hooks/useRuntime';
 import type { SourceKind } from '@/lib/sourceKind';
 import { isSourceReady, type HeartState } from '@/store/heartStore';
@@ -34,7 +33,6 @@ function getSourceStatus(state: HeartState, kind: SourceKind): StatusChipProps {
 type SourceCardProps = { kind: SourceKind; isSelected: boolean; onSelect: () => void };
 
 export function SourceCard({ kind, isSelected, onSelect }: SourceCardProps): ReactElement {
-  const { isNarrow } = useAppearance();
   const status = useAppStore(
     'heart',
     useShallow((state) => getSourceStatus(state, kind))
@@ -50,14 +48,14 @@ export function SourceCard({ kind, isSelected, onSelect }: SourceCardProps): Rea
         style={[layoutStyles.row, styles.header]}
       >
         <IconBadge {...SOURCE_BADGES[kind]} />
-        <View style={[layoutStyles.fill, isNarrow ? styles.stacked : layoutStyles.spreadRow]}>
-          <View style={layoutStyles.shrink}>
+        <View style={layoutStyles.fill}>
+          <View style={[layoutStyles.spreadRow, styles.titleRow]}>
             <AppText variant="heading">{title}</AppText>
-            <AppText variant="caption" color="textSecondary">
-              {caption}
-            </AppText>
+            <StatusChip {...status} />
           </View>
-          <StatusChip {...status} />
+          <AppText variant="caption" color="textSecondary">
+            {caption}
+          </AppText>
         </View>
       </Touchable>
       <SourceDetail kind={kind} isSelected={isSelected} />
@@ -73,5 +71,5 @@ export function SourceCard({ kind, isSelected, onSelect }: SourceCardProps): Rea
 const styles = StyleSheet.create({
   // Extends the touch target over the card's padding.
   header: { margin: -SPACE.md, padding: SPACE.md },
-  stacked: { alignItems: 'flex-start', gap: SPACE.xxs },
+  titleRow: { flexWrap: 'wrap', gap: SPACE.xxs },
 });

@@ -7,7 +7,7 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { useAppearance } from '@/hooks/useAppearance';
 import type { SessionMotion } from '@/hooks/useSessionMotion';
 
-const EMPTY_SCALE = 0.66;
+const EMPTY_SCALE = 0.7;
 const EMPTY_OPACITY = 0.3;
 
 export type VisualProps = { motion: SessionMotion; color: string };

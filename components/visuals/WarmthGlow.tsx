@@ -12,7 +12,7 @@ const PETAL_COUNT = 10;
 const ROTATION_DEGREES_PER_MS = 0.0008;
 const GLOW_STOPS = [
   [0, 0.2],
-  [0.55, 0.34],
+  [0.62, 0.36],
   [1, 0],
 ] as const;
 
@@ -49,7 +49,7 @@ export function WarmthGlow({
     clampValue((positionMs.get() - startMs) / (endMs - startMs), 0, 1)
   );
   const glowPose = useDerivedValue(() => ({
-    scale: 0.9 + 0.35 * spread.get(),
+    scale: 0.82 + 0.18 * spread.get(),
     opacity: 0.65 + 0.35 * coherenceLevel.get(),
   }));
   const outerPose = useDerivedValue(() => ({

@@ -33,7 +33,7 @@ export const commonStrings = {
   sources: { camera: 'Camera', watch: 'Watch', bluetooth: 'Bluetooth', simulated: 'Simulated' },
   startRefusals: {
     alreadyRunning: 'A session is already running',
-    disclaimerPending: 'Quick Reset is ready once you are past this page',
+    disclaimerPending: 'Read this page first. Quick Reset is then on Home.',
   },
   saveFailed: 'That was not saved. Free some space on your phone, then try again.',
 } as const;

@@ -2,6 +2,7 @@ export const homeStrings = {
   formatWeek: (week: number, weekName: string): string => `Week ${week} · ${weekName}`,
   formatMaintenanceCaption: (target: number): string => `${target} sessions a week`,
   formatRingTotal: (total: number): string => `of ${total}`,
+  weekKept: 'This week is kept',
   ringWeek: 'this week',
   formatDaysDone: (count: number, total: number): string => `${count} of ${total} days done`,
   formatSessionsThisWeek: (count: number, target: number): string =>
@@ -12,6 +13,7 @@ export const homeStrings = {
   streak: 'Streak',
   sourceReady: 'Ready to check',
   simulatedSource: 'Not your heart',
+  spaceLink: { title: 'Set up your room', caption: 'Light, order, sound and plants' },
   spikeTitle: 'Feeling a spike?',
   spikeCaption: 'One guided minute, any time',
   recovery: {
@@ -20,6 +22,7 @@ export const homeStrings = {
       `${sessionName} · ${minutes} practised`,
     message: 'The app closed partway through. Pick up where you were, or save what you did.',
     saveOnlyMessage: 'The app closed before it was saved. Save what you did, then start afresh.',
+    completedMessage: 'You did enough for it to count. Save it now, or pick up where you were.',
     resume: 'Resume session',
     save: 'Save as it is',
   },

@@ -1,3 +1,5 @@
+import { formatCount } from './common';
+
 export const playerStrings = {
   leadIn: 'Settle in',
   formatTimeLeft: (time: string): string => `${time} left`,
@@ -12,8 +14,9 @@ export const playerStrings = {
   },
   paused: 'Paused',
   pausedMessage: 'Take your time. You pick up with a fresh breath in.',
-  continueSession: 'Continue',
+  continueSession: 'Resume session',
   resetSteps: { notice: 'Notice', dontFeed: 'Don’t feed it', letPass: 'Let it pass' },
+  quickResetDone: 'Quick Reset done',
   eyesClosed: 'Eyes closed',
   holdToWake: 'Press and hold to wake the screen',
   holdToRestLight: 'Press and hold to rest the light',
@@ -22,7 +25,7 @@ export const playerStrings = {
     title: 'End this session?',
     completed: 'You have practised enough for this session to count.',
     formatIncomplete: (minutes: number): string =>
-      `If you end now, your minutes are saved but the session does not count as complete. That takes about ${minutes} more min.`,
+      `If you end now, your minutes are saved but the session does not count as complete. Another ${formatCount(minutes, 'minute')} and it does.`,
     unreachable: 'Your minutes are saved. The session does not count as complete.',
     confirm: 'End session',
   },

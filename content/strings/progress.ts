@@ -3,7 +3,7 @@ import { formatCount } from './common';
 export const progressStrings = {
   currentStreak: 'Current streak',
   bestStreak: 'Best streak',
-  bestDayStreak: 'Best daily streak',
+  bestWeekStreak: 'Best weekly streak',
   grid: {
     title: 'Your 28 days',
     maintenanceTitle: 'Your last four weeks',
@@ -25,7 +25,7 @@ export const progressStrings = {
     minutesAxis: 'Minutes',
     calmAxis: 'Calm',
     today: 'Today',
-    empty: 'Your minutes and calm ratings gather here.',
+    empty: 'Your next session shows here, whenever you are ready.',
     formatMinutesSummary: (minutes: number, dayCount: number): string =>
       `${formatCount(minutes, 'minute')} over ${formatCount(dayCount, 'day')}.`,
     formatCalmSummary: (calm: number): string => `Average calm ${calm.toFixed(1)} of 5.`,

@@ -49,7 +49,7 @@ test('Help opens from the pause screen and returns to the paused session', async
   await app.pressButton('Help');
   await expect(app.getText('Practise safely')).toBeVisible();
   await app.pressButton('Back');
-  await app.pressButton('Continue');
+  await app.pressButton('Resume session');
   await expect(app.getButton('Pause')).toBeVisible();
 });
 
@@ -119,4 +119,43 @@ test('the dev panel labels each fake that it turns on', async ({ app, page }) =>
   await expect(page.getByRole('heading', { name: 'Day 15' })).toBeVisible();
   await expect(app.getText('FAKE INPUT: watch, history')).toBeVisible();
   expect((await page.getByRole('main').boundingBox())?.width).toBe(390);
+});
+
+test('an unknown link opens Home', async ({ app, page }) => {
+  await app.openHome();
+  await page.goto('/no/such/page');
+  await expect(app.getText('Day 1')).toBeVisible();
+});
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a double tap does not press the control that appears under it', async ({ app, page }) => {
+    await app.openHome({ hasRealClock: true });
+    await app.pressButton(/^Start session/);
+    const { x, y, width, height } = (await app.getButton('Use simulated').boundingBox())!;
+    const session = await page.context().newCDPSession(page);
+    const startSeconds = Date.now() / 1000;
+    async function tapAtOffset(offsetSeconds: number) {
+      const timestamp = startSeconds + offsetSeconds;
+      const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
+      await session.send('Input.dispatchTouchEvent', {
+        type: 'touchStart',
+        touchPoints,
+        timestamp,
+      });
+      await session.send('Input.dispatchTouchEvent', {
+        type: 'touchEnd',
+        touchPoints: [],
+        timestamp,
+      });
+    }
+
+    await tapAtOffset(0);
+    await expect(app.getButton('Pause')).toBeVisible();
+    await tapAtOffset(0.2);
+    await expect(page.getByRole('timer')).toHaveText(/^19:5[0-7]$/);
+    await tapAtOffset(2);
+    await expect(app.getButton('Resume')).toBeVisible();
+  });
 });

@@ -11,7 +11,8 @@ import { openTab, pressControl, renderApp, runAndSettle } from './renderApp';
 const ACTION_COUNT = 150;
 const SEEDS = [1, 2, 3, 4];
 /** Pressed more often than other controls, so that each run passes through several sessions. */
-const FLOW_LABEL = /^(Home|Start session|Begin|Use simulated|Continue|End|Save|I understand)/;
+const FLOW_LABEL =
+  /^(Home|Start session|Begin|Use simulated|Continue|Resume|End|Save|I understand)/;
 const EXIT_LABELS = [
   'End session',
   'Discard',

@@ -204,8 +204,8 @@ export const SCREEN_FLOWS: Record<
     await app.runSeconds(14);
     await inspectState('session-adjust-finger');
     await app.setOptions({ cameraInput: { kind: 'synthetic' } });
-    await app.skipSeconds(500);
-    await app.runSeconds(20);
+    await app.skipSeconds(470);
+    await app.runSeconds(45);
     await inspectState('session-heat-warning');
     await app.pressButton('Rest the light');
     await inspectState('session-torch-rest');
@@ -218,7 +218,7 @@ export const SCREEN_FLOWS: Record<
     await app.setOptions({ watchMode: 'silent' });
     await app.runSeconds(17);
     await inspectState('session-watch-lost');
-    await app.pressButton('Use simulated');
+    await app.pressButton('Switch to simulated');
     await app.pressButton('Skip');
     await inspectState('session-skip-dialog');
     await app.pressButton('Keep going');
