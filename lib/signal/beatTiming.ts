@@ -3,6 +3,7 @@ import { clampValue } from '@/lib/math';
 import { computeDifferences, computeGaussianWeight, interpolatePeakOffset } from './statistics';
 import type { TimedValue } from './timeSeries';
 import { removeTimestampJitter } from './timestampJitter';
+import { TYPICAL_WIDTH_MS } from './upstrokeFinder';
 
 export type TimedBeat = {
   t: number;
@@ -18,8 +19,7 @@ export const TIMING_HISTORY_MS = 1100;
 /** Sway displaces the narrow estimate less, and sensor noise displaces the wide one less. */
 const NARROW_SIGMA_MS = 35;
 const WIDE_SIGMA_MS = 65;
-/** Both widen for an upstroke wider than this, as far as the frames after the beat allow. */
-const TYPICAL_WIDTH_MS = 70;
+/** Both widen for a slow upstroke, as far as the frames after the beat allow. */
 const MAX_SIGMA_MS = 80;
 /** An interval is unknown when its narrow and wide estimates differ by more than this. */
 const MAX_DISAGREEMENT_MS = 45;

@@ -28,12 +28,17 @@ export function createPulseDetector(): PulseDetector {
   let gapMs = 0;
   let meanRedShare = 0;
 
+  function getQuality(): number {
+    return pipeline?.getQuality(nowMs) ?? 0;
+  }
+
   function pushFrame(frame: ChannelFrame): LiveSample[] {
     const elapsedMs = clock.advanceTo(frame.timestampMs);
     if (elapsedMs === 0) return [];
     nowMs = frame.timestampMs;
     gapMs += elapsedMs;
-    if (gapMs >= MAX_FRAME_GAP_MS) {
+    // An established pulse bridges a dark frame. Noise around the dark level must not accumulate.
+    if (gapMs >= MAX_FRAME_GAP_MS || (isDarkFrame(frame) && getQuality() === 0)) {
       pipeline = null;
       volume = null;
     }
@@ -53,5 +58,5 @@ export function createPulseDetector(): PulseDetector {
     return samples;
   }
 
-  return { pushFrame, getQuality: () => pipeline?.getQuality(nowMs) ?? 0, getVolume: () => volume };
+  return { pushFrame, getQuality, getVolume: () => volume };
 }

@@ -15,7 +15,7 @@ const SKEWNESS_WEIGHT = 2;
 /** Smooth noise also repeats its shape, so shape counts least. */
 const SHAPE_WEIGHT = 0.5;
 
-/** A run of cycles. A field that an upstroke or a cycle also has is its median over the run. */
+/** A run of cycles. A field that an upstroke or a cycle also has is its average over the run. */
 export type CycleSummary = {
   /** About 3.5 for noise, 5 for a noisy pulse and 8 for a clean one. */
   evidence: number;
@@ -91,7 +91,7 @@ export function summariseCycles(cycles: readonly PulseCycle[]): CycleSummary {
     heightSpread: computeLogDistance(Math.max(...heights), Math.min(...heights)),
     template,
     skewness: computeMedian(cycles.map(computeCycleSkewness)),
-    abruptness: computeMedian(cycles.map(({ end }) => end.abruptness)),
+    abruptness: computeMean(cycles.map(({ end }) => end.abruptness)),
     // An upstroke wider than that of a sine wave has merged with its dicrotic wave.
     widthMs: Math.min(
       computeMedian(cycles.map(({ end }) => end.widthMs)),

@@ -1,20 +1,25 @@
 import { MAX_ABRUPTNESS } from './abruptness';
 import type { PulseCycle } from './pulseCycle';
 import { summariseCycles, type CycleSummary } from './pulseEvidence';
+import { TYPICAL_WIDTH_MS } from './upstrokeFinder';
 
 /** A clear pulse is established by a short run of cycles, and a noisy one by a long run. */
 const RUN_LENGTHS = [4, 5, 6, 8, 11, 16, 23, 32];
 /** The evidence of noise is below NOISE_EVIDENCE + NOISE_SPREAD / √(duration in seconds). */
 const NOISE_EVIDENCE = 2.25;
 const NOISE_SPREAD = 8;
+/** A cycle adds at most this to that duration, since it has only one height and one interval. */
+const MAX_CYCLE_CREDIT_MS = 1150;
 /** The latest cycles of a long run must have this much evidence by themselves. */
 const MIN_RECENT_EVIDENCE = 3.5;
 /** Movement and flicker are symmetric, so a symmetric wave needs more evidence and finger colour. */
 const MAX_SYMMETRIC_SKEWNESS = 0.35;
 const SYMMETRY_PENALTY = 0.3;
-/** It must also keep its height, since narrow-band noise resembles a sine wave that swells and fades. */
+/** It must also keep its height, since narrow-band noise is a sine wave of varying amplitude. */
 const MIN_STEADY_MS = 6500;
 const MAX_STEADY_HEIGHT_SPREAD = 0.35;
+/** Movement can be asymmetric by chance, but it rises slowly. This weights the log excess width. */
+const WIDTH_PENALTY = 2;
 /** 39 bpm. A slower wave is sway or breathing. */
 const MAX_PERIOD_MS = 1540;
 /** A pulse returns to its baseline. A staircase of exposure steps has a ratio above 1. */
@@ -28,14 +33,21 @@ function isSteady({ totalDurationMs, heightSpread }: CycleSummary): boolean {
 
 function isPulse(summary: CycleSummary, hasFingerColour: boolean): boolean {
   const isSymmetric = summary.skewness <= MAX_SYMMETRIC_SKEWNESS;
-  const threshold = NOISE_EVIDENCE + NOISE_SPREAD / Math.sqrt(summary.totalDurationMs / 1000);
+  const creditedMs = Math.min(
+    summary.totalDurationMs,
+    summary.intervalsMs.length * MAX_CYCLE_CREDIT_MS
+  );
+  const threshold = NOISE_EVIDENCE + NOISE_SPREAD / Math.sqrt(creditedMs / 1000);
+  const penalty = isSymmetric
+    ? SYMMETRY_PENALTY
+    : WIDTH_PENALTY * Math.max(0, Math.log(summary.widthMs / TYPICAL_WIDTH_MS));
   return (
     (!isSymmetric || (hasFingerColour && isSteady(summary))) &&
     summary.periodMs <= MAX_PERIOD_MS &&
     summary.abruptness <= MAX_ABRUPTNESS &&
     summary.driftRatio <= MAX_DRIFT_RATIO &&
     summary.secondaryHeight <= MAX_SECONDARY_HEIGHT &&
-    summary.evidence > threshold + (isSymmetric ? SYMMETRY_PENALTY : 0)
+    summary.evidence > threshold + penalty
   );
 }
 

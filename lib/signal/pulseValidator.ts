@@ -11,7 +11,9 @@ import { findPulseRun } from './pulseRun';
 const MEAN_NOISE_EVIDENCE = 3.5;
 const NEUTRAL_FRACTION = 0.4;
 const MAX_CONFIDENCE = 4;
-/** Beats are withheld below a confidence of 0, and the pulse is lost below this. */
+/** Beats are withheld from when the confidence falls below 0 until it is back at this. */
+const RESUME_CONFIDENCE = 2;
+/** The pulse is lost below this confidence. */
 const MIN_CONFIDENCE = -8;
 /** The pulse is also lost when no run has passed the strict test for this long. */
 const MAX_UNCONFIRMED_MS = 15_000;
@@ -50,6 +52,7 @@ function hasPulseAmplitude({ height }: CycleSummary, cycle: PulseCycle): boolean
 export function createPulseValidator(): PulseValidator {
   let pulse: CycleSummary | null = null;
   let confidence = 0;
+  let isSuspended = false;
   let confirmedAtMs = -Infinity;
   /** The cycles before this time belong to a lost pulse, and cannot establish the next one. */
   let historyStartMs = -Infinity;
@@ -61,19 +64,27 @@ export function createPulseValidator(): PulseValidator {
       pulse = null;
       historyStartMs = confirmedAtMs;
     }
-    const isFirstBeat = pulse === null;
-    const run = findPulseRun(
-      cycles.filter(({ start }) => start.t >= historyStartMs),
-      hasFingerColour
-    );
-    if (run) confirmedAtMs = cycle.end.t;
-    pulse = run ?? pulse;
-    if (!pulse) return null;
-    confidence = isFirstBeat
-      ? MAX_CONFIDENCE
-      : Math.min(MAX_CONFIDENCE, confidence + computeConfidenceChange(pulse, cycle));
-    if (!isFirstBeat && (confidence < 0 || !hasPulseAmplitude(pulse, cycle))) return null;
-    return { widthMs: pulse.widthMs, initialIntervalsMs: isFirstBeat ? pulse.intervalsMs : [] };
+    const eligibleCycles = cycles.filter(({ start }) => start.t >= historyStartMs);
+    const run = findPulseRun(eligibleCycles, hasFingerColour);
+    if (!pulse) {
+      if (!run) return null;
+      pulse = run;
+      confirmedAtMs = cycle.end.t;
+      confidence = MAX_CONFIDENCE;
+      isSuspended = false;
+      return { widthMs: run.widthMs, initialIntervalsMs: run.intervalsMs };
+    }
+
+    const change = computeConfidenceChange(pulse, cycle);
+    confidence = Math.min(MAX_CONFIDENCE, confidence + change);
+    // A run that ends in a doubtful cycle would adapt the pulse to the noise that replaces it.
+    if (run && change > 0) {
+      pulse = run;
+      confirmedAtMs = cycle.end.t;
+    }
+    isSuspended = confidence < (isSuspended ? RESUME_CONFIDENCE : 0);
+    if (isSuspended || !hasPulseAmplitude(pulse, cycle)) return null;
+    return { widthMs: pulse.widthMs, initialIntervalsMs: [] };
   }
 
   return { validateBeat };

@@ -17,6 +17,8 @@ export type Upstroke = {
   widthMs: number;
 };
 
+/** The `widthMs` of a fingertip pulse at rest. */
+export const TYPICAL_WIDTH_MS = 70;
 /** A block of this length holds at least one beat at 40 bpm or more. */
 const BLOCK_MS = 1500;
 const BLOCK_COUNT = 4;
