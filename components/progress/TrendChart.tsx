@@ -17,6 +17,7 @@ const CHART_HEIGHT = 126;
 const PLOT_INSET = 9;
 const PLOT_HEIGHT = CHART_HEIGHT - 2 * PLOT_INSET;
 const GRID_FRACTIONS = [1, 0.5, 0];
+const MIN_AXIS_MINUTES = 20;
 const MINUTES_AXIS_STEP = 10;
 const BAR_WIDTH_RATIO = 0.64;
 
@@ -60,7 +61,7 @@ export function TrendChart({
   label: string;
 }): ReactElement {
   const { palette } = useAppearance();
-  const peakMinutes = Math.max(1, ...points.map((point) => point.minutes));
+  const peakMinutes = Math.max(MIN_AXIS_MINUTES, ...points.map((point) => point.minutes));
   const axisMinutes = Math.ceil(peakMinutes / MINUTES_AXIS_STEP) * MINUTES_AXIS_STEP;
   const getX = (column: number): string => `${((100 * column) / points.length).toFixed(2)}%`;
 

@@ -31,7 +31,7 @@ export function WeeksCard({ logs, today }: History): ReactElement {
             title={
               index === 0 ? strings.thisWeek : strings.formatWeekOf(formatShortDate(startDate))
             }
-            value={`${sessionCount}/${WEEKLY_SESSION_TARGET}`}
+            value={strings.formatTally(sessionCount, WEEKLY_SESSION_TARGET)}
           />
         ))}
       </RowGroup>

@@ -45,7 +45,7 @@ export function TextField({ label, counter, error, ...inputProps }: TextFieldPro
         style={[
           styles.input,
           inputProps.multiline && styles.multiline,
-          { fontFamily, fontSize, color: palette.text, backgroundColor: palette.inset },
+          { fontFamily, fontSize, color: palette.text, backgroundColor: palette.card },
           { borderColor: error ? palette.error : idleBorderColor },
         ]}
         {...inputProps}

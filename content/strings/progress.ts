@@ -40,6 +40,8 @@ export const progressStrings = {
   weeks: {
     title: 'Your weeks',
     formatCaption: (target: number): string => `A week is kept at ${target} sessions`,
+    formatTally: (count: number, target: number): string =>
+      count >= target ? `Kept · ${count}/${target}` : `${count}/${target}`,
     thisWeek: 'This week',
     formatWeekOf: (date: string): string => `Week of ${date}`,
   },
