@@ -20,7 +20,7 @@ const PERIOD_GAIN = 0.4;
 const MAX_PERIOD_RATIO = 1.3;
 /** Cost of abandoning the rhythm so far, which lets a path recover from a wrong period. */
 const RESTART_COST = 4;
-/** Skipping an upstroke must be better by this margin, since its score assumes a perfect next beat. */
+/** Skipping an upstroke must be better by this margin, since it assumes a perfect next beat. */
 const SKIP_MARGIN = 0.5;
 /** A beat is held back while a later upstroke could outscore it by this margin. */
 const CONFIRMATION_MARGIN = 1.2;

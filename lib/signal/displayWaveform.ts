@@ -13,7 +13,7 @@ const FIXED_FULL_SCALE = 0.03;
 export const FLAT_WAVEFORM: readonly number[] = new Array<number>(POINT_COUNT).fill(0);
 
 export type DisplayWaveform = {
-  /** Returns the band-passed `volume`. Null means that no finger is present, and clears the trace. */
+  /** Returns the band-passed `volume`. Null means no finger, and clears the trace. */
   pushVolume(volume: number | null, elapsedMs: number): number;
   /** Scales to the trace's own peak only if `hasPulse`, so that noise is never amplified. */
   getPoints(hasPulse: boolean): readonly number[];

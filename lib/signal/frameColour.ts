@@ -16,7 +16,7 @@ export function hasFingerColour(frame: ChannelFrame): boolean {
   return !isDarkFrame(frame) && frame.red >= MIN_RED_DOMINANCE * Math.max(frame.green, frame.blue);
 }
 
-/** Returns red's share of the total. It changes with what covers the lens, but not with exposure. */
+/** Returns red's share of the total. It changes with what covers the lens, not with exposure. */
 export function computeRedShare({ red, green, blue }: ChannelFrame): number {
   return clampValue(red / Math.max(1, red + green + blue), 0, 1);
 }

@@ -10,7 +10,7 @@ const FLAT_AMPLITUDE = 0.0002;
 const AMPLITUDE_TIME_MS = 1500;
 /** A finger gets this long to show a pulse before its absence counts as a fault. */
 const ACQUISITION_TIMEOUT_MS = 8000;
-/** How long a placement must have been wrong before it changes. Advice stays long enough to read. */
+/** How long a placement must be wrong before it changes. Advice stays long enough to read. */
 const CHANGE_DELAYS_MS: Record<FingerPlacement, number> = {
   acquiring: 500,
   good: 500,

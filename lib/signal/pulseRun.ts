@@ -12,7 +12,7 @@ const NOISE_SPREAD = 8;
 const MAX_CYCLE_CREDIT_MS = 1150;
 /** The latest cycles of a long run must have this much evidence by themselves. */
 const MIN_RECENT_EVIDENCE = 3.5;
-/** Movement and flicker are symmetric, so a symmetric wave needs more evidence and finger colour. */
+/** Movement and flicker are symmetric, so such a wave needs more evidence and finger colour. */
 const MAX_SYMMETRIC_SKEWNESS = 0.35;
 const SYMMETRY_PENALTY = 0.3;
 /** It must also keep its height, since narrow-band noise is a sine wave of varying amplitude. */
@@ -20,6 +20,9 @@ const MIN_STEADY_MS = 6500;
 const MAX_STEADY_HEIGHT_SPREAD = 0.35;
 /** Movement can be asymmetric by chance, but it rises slowly. This weights the log excess width. */
 const WIDTH_PENALTY = 2;
+/** Noise makes exposure steps look less abrupt, so abruptness above a pulse's is penalised. */
+const MAX_PULSE_ABRUPTNESS = 0.6;
+const ABRUPTNESS_PENALTY = 6;
 /** 39 bpm. A slower wave is sway or breathing. */
 const MAX_PERIOD_MS = 1540;
 /** A pulse returns to its baseline. A staircase of exposure steps has a ratio above 1. */
@@ -38,16 +41,17 @@ function isPulse(summary: CycleSummary, hasFingerColour: boolean): boolean {
     summary.intervalsMs.length * MAX_CYCLE_CREDIT_MS
   );
   const threshold = NOISE_EVIDENCE + NOISE_SPREAD / Math.sqrt(creditedMs / 1000);
-  const penalty = isSymmetric
+  const movementPenalty = isSymmetric
     ? SYMMETRY_PENALTY
     : WIDTH_PENALTY * Math.max(0, Math.log(summary.widthMs / TYPICAL_WIDTH_MS));
+  const stepPenalty = ABRUPTNESS_PENALTY * Math.max(0, summary.abruptness - MAX_PULSE_ABRUPTNESS);
   return (
     (!isSymmetric || (hasFingerColour && isSteady(summary))) &&
     summary.periodMs <= MAX_PERIOD_MS &&
     summary.abruptness <= MAX_ABRUPTNESS &&
     summary.driftRatio <= MAX_DRIFT_RATIO &&
     summary.secondaryHeight <= MAX_SECONDARY_HEIGHT &&
-    summary.evidence > threshold + penalty
+    summary.evidence > threshold + movementPenalty + stepPenalty
   );
 }
 

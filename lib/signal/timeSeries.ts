@@ -17,7 +17,7 @@ export function interpolateValue(start: TimedValue, end: TimedValue, t: number):
   return start.value + ((end.value - start.value) * (t - start.t)) / (end.t - start.t);
 }
 
-/** Returns the next `state` of a first-order low-pass filter, `elapsedMs` after the previous one. */
+/** Advances the `state` of a first-order low-pass filter by `elapsedMs`. */
 export function applyLowPass(
   state: number,
   input: number,

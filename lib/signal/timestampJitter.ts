@@ -10,7 +10,7 @@ const WEIGHTS = Array.from({ length: RADIUS + 1 }, (_, distance) =>
   computeGaussianWeight(distance, SMOOTHING_SIGMA_FRAMES)
 );
 
-/** Returns the value at `index` of a line fitted to the nearby `timesMs` by weighted least squares. */
+/** Returns the value at `index` of the weighted least-squares line through nearby `timesMs`. */
 function fitLocalLine(timesMs: readonly number[], index: number): number {
   let weightSum = 0;
   let offsetSum = 0;

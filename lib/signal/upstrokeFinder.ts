@@ -28,7 +28,7 @@ export type UpstrokeFinder = {
   pushPoint(point: FilteredPoint, volumes: readonly TimedValue[]): Upstroke | null;
 };
 
-/** The median over blocks ignores a movement, and the latest block follows a fading pulse at once. */
+/** The median over blocks ignores a movement, and the latest block follows a fading pulse. */
 function estimateBeatHeight(
   peaks: readonly { t: number; height: number }[],
   nowMs: number
