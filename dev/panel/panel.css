@@ -89,7 +89,8 @@
   content: attr(data-message);
 }
 
-/* A phone detaches inactive tabs. A browser would leave them in the keyboard order. */
-.dev-phone [aria-hidden='true']:has([data-testid='top-bar']) {
+/* Removes inactive tabs from the keyboard order.
+   They are hidden only during keyboard use, since showing one again repaints it. */
+.dev-phone:has(:focus-visible) [aria-hidden='true']:has([data-testid='top-bar']) {
   visibility: hidden;
 }
