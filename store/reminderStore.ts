@@ -48,7 +48,7 @@ export function createReminderStore(
     requestedSchedule = schedule;
     try {
       await reminders.replaceSchedule(schedule);
-      if (!schedule) return;
+      if (!schedule && !store.getState().problem) return;
       store.setState({ problem: (await reminders.hasPermission()) ? null : 'notPermitted' });
     } catch (error) {
       logFailure('replaceSchedule', error);
@@ -66,7 +66,7 @@ export function createReminderStore(
   practice.subscribe(syncChangedSchedule);
   // The permission or the time zone may have changed while the app was in the background.
   lifecycle.onForegroundChange((isForeground) => {
-    if (isForeground && requestedSchedule) syncSchedule();
+    if (isForeground && (requestedSchedule ?? store.getState().problem)) syncSchedule();
   });
   return store;
 }

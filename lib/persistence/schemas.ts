@@ -6,8 +6,6 @@ import { SOURCE_KINDS } from '@/lib/sourceKind';
 
 import { validateScriptField } from './scriptDraft';
 
-export { SCRIPT_BODY_MAX_LENGTH, SCRIPT_TITLE_MAX_LENGTH } from './scriptDraft';
-
 export const FORMAT_VERSION = 1;
 export const SPACE_ITEMS = ['light', 'order', 'sound', 'plants'] as const;
 

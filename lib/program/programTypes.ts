@@ -3,7 +3,6 @@ export const PROGRAM_MODES = ['program', 'maintenance'] as const;
 export const PROGRAM_DAY_COUNT = 28;
 
 export type PhaseKind = (typeof PHASE_KINDS)[number];
-export type ProgramMode = (typeof PROGRAM_MODES)[number];
 
 /**
  * One spoken and captioned line. `noHold` replaces `text` under the no-hold breath pattern, and

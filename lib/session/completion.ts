@@ -8,7 +8,7 @@ import { reduceSessionProgress, type SessionCredit, type SessionProgress } from 
 const COMPLETION_PERCENT = 80;
 
 /** Returns the practised time at which a session or phase of `plannedMs` counts as completed. */
-export function getRequiredMs(plannedMs: number): number {
+function getRequiredMs(plannedMs: number): number {
   return (plannedMs * COMPLETION_PERCENT) / 100;
 }
 

@@ -16,5 +16,3 @@ export function createFakeCamera(clock: Clock) {
     },
   };
 }
-
-export type FakeCamera = ReturnType<typeof createFakeCamera>;

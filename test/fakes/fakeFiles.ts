@@ -48,5 +48,3 @@ export function createFakeFiles() {
     clearFailures: () => failingOperations.clear(),
   };
 }
-
-export type FakeFiles = ReturnType<typeof createFakeFiles>;

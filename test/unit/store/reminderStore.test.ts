@@ -17,12 +17,17 @@ test('the reminder is opt-in, daily, three days a week in maintenance, and erase
   expect(app.reminders.getSchedule()).toBeNull();
 });
 
-test('a refused permission leaves the reminder off and reports why', async () => {
+test('a refused permission leaves the reminder off and reports why, until it is granted', async () => {
   const app = createFakeApp();
   app.reminders.setPermissionRefused(true);
   await app.stores.reminder.getState().setReminderEnabled(true);
   expect(app.stores.settings.getState().settings.reminder.enabled).toBe(false);
   expect(app.stores.reminder.getState().problem).toBe('notPermitted');
+
+  app.reminders.setPermissionRefused(false);
+  app.lifecycle.setForeground(true);
+  await flushMicrotasks();
+  expect(app.stores.reminder.getState().problem).toBeNull();
 });
 
 test('a permission revoked in the background is reported on return', async () => {
