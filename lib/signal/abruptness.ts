@@ -1,10 +1,8 @@
-import type { TimedValue } from './timeSeries';
+import { scaleToFrameInterval, type TimedValue } from './timeSeries';
 
 /** A more abrupt upstroke is a step in exposure or lighting. */
 export const MAX_ABRUPTNESS = 0.72;
 const HALF_WINDOW_MS = 50;
-/** A rise over a longer frame interval is scaled to this one, so a dropped frame is not a step. */
-const MAX_FRAME_INTERVAL_MS = 35;
 
 /**
  * Returns the share of the rise around time `t` that falls in one frame. Blood takes several frames
@@ -19,10 +17,7 @@ export function measureAbruptness(volumes: readonly TimedValue[], t: number): nu
     if (end.t < t - HALF_WINDOW_MS || start.t > t + HALF_WINDOW_MS) continue;
     const rise = Math.max(0, end.value - start.value);
     totalRise += rise;
-    largestRise = Math.max(
-      largestRise,
-      rise * Math.min(1, MAX_FRAME_INTERVAL_MS / (end.t - start.t))
-    );
+    largestRise = Math.max(largestRise, scaleToFrameInterval(rise, end.t - start.t));
   }
   return totalRise > 0 ? largestRise / totalRise : 1;
 }

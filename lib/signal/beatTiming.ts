@@ -7,11 +7,8 @@ import { TYPICAL_WIDTH_MS } from './upstrokeFinder';
 
 export type TimedBeat = {
   t: number;
-  /**
-   * The wide estimate of `t` minus the narrow one. It is the same for upstrokes of the same shape,
-   * and null when missing frames hide the upstroke.
-   */
-  scaleOffsetMs: number | null;
+  /** The wide estimate of `t` minus the narrow one. Upstrokes of one shape have one offset. */
+  scaleOffsetMs: number;
 };
 
 /** The span of frames that `measureBeatTime` needs, up to the frame that confirms the beat. */
@@ -25,8 +22,6 @@ const MAX_SIGMA_MS = 80;
 const MAX_DISAGREEMENT_MS = 45;
 const SEARCH_STEP_MS = 10;
 const MAX_SEARCH_STEP_COUNT = 10;
-/** An upstroke lasts about this long, so a longer gap between frames can hide one. */
-const UPSTROKE_MS = 150;
 
 /** Climbs from `startMs` to the nearest maximum of the slope, smoothed by a Gaussian. */
 function findSteepestTime(
@@ -60,22 +55,12 @@ function findSteepestTime(
   return t;
 }
 
-function hasGapNear(volumes: readonly TimedValue[], t: number): boolean {
-  return volumes.slice(1).some(({ t: endMs }, index) => {
-    const startMs = volumes[index].t;
-    return (
-      endMs - startMs > UPSTROKE_MS && startMs < t + UPSTROKE_MS / 2 && endMs > t - UPSTROKE_MS / 2
-    );
-  });
-}
-
 /** Times the upstroke near `approximateMs` between frames, from the unfiltered `volumes`. */
 export function measureBeatTime(
   volumes: readonly TimedValue[],
   approximateMs: number,
   widthMs: number
 ): TimedBeat {
-  if (hasGapNear(volumes, approximateMs)) return { t: approximateMs, scaleOffsetMs: null };
   const timesMs = removeTimestampJitter(volumes.map(({ t }) => t));
   const changes = computeDifferences(volumes.map(({ value }) => value));
   const [narrowMs, wideMs] = [NARROW_SIGMA_MS, WIDE_SIGMA_MS]
@@ -85,6 +70,5 @@ export function measureBeatTime(
 }
 
 export function isMeasurableInterval(start: TimedBeat, end: TimedBeat): boolean {
-  if (start.scaleOffsetMs === null || end.scaleOffsetMs === null) return false;
   return Math.abs(end.scaleOffsetMs - start.scaleOffsetMs) <= MAX_DISAGREEMENT_MS;
 }

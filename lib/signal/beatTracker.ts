@@ -5,7 +5,7 @@ import type { Upstroke } from './upstrokeFinder';
 /** Limits of one interval: 222 and 34 bpm. */
 export const MIN_INTERVAL_MS = 270;
 export const MAX_INTERVAL_MS = 1750;
-export const MAX_PATH_LENGTH = 33;
+const MAX_PATH_LENGTH = 33;
 
 /** An upstroke below this strength lowers the score of a path. */
 const NEUTRAL_STRENGTH = 0.45;
@@ -33,7 +33,7 @@ type PathState = { t: number; periodMs: number | null; score: number };
 /** One hypothesis of which upstrokes are beats. */
 type Path = PathState & { beats: Upstroke[]; previous: PathState | null };
 
-export type BeatTracker = {
+type BeatTracker = {
   pushUpstroke(upstroke: Upstroke): void;
   /** When a new beat is decided at `nowMs`, returns the best path's beats, which end with it. */
   confirmBeat(nowMs: number): Upstroke[] | null;

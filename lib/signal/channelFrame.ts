@@ -1,4 +1,4 @@
-/** The mean of each colour channel of one camera frame, from 0 to 255. More blood is darker. */
+/** The mean of each color channel of one camera frame, from 0 to 255. More blood is darker. */
 export type ChannelFrame = {
   /** Capture time, in milliseconds on the app's monotonic clock. */
   timestampMs: number;

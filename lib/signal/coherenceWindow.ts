@@ -4,7 +4,7 @@ import { POINT_COUNT, SAMPLE_RATE_HZ } from './coherenceSpectrum';
 import { computeDifferences } from './statistics';
 import { interpolateValue, type TimedValue } from './timeSeries';
 
-export type Interpolation = 'linear' | 'hold';
+type Interpolation = 'linear' | 'hold';
 
 const STEP_MS = 1000 / SAMPLE_RATE_HZ;
 export const COHERENCE_WINDOW_MS = POINT_COUNT * STEP_MS;

@@ -10,9 +10,9 @@ const BASELINE_TIME_MS = 400;
 /** Change in relative brightness that fills the trace while no pulse is established. */
 const FIXED_FULL_SCALE = 0.03;
 
-export const FLAT_WAVEFORM: readonly number[] = new Array<number>(POINT_COUNT).fill(0);
+const FLAT_WAVEFORM: readonly number[] = new Array<number>(POINT_COUNT).fill(0);
 
-export type DisplayWaveform = {
+type DisplayWaveform = {
   /** Returns the band-passed `volume`. Null means no finger, and clears the trace. */
   pushVolume(volume: number | null, elapsedMs: number): number;
   /** Scales to the trace's own peak only if `hasPulse`, so that noise is never amplified. */

@@ -2,7 +2,7 @@ import { hasFiniteChannels, type ChannelFrame } from './channelFrame';
 import { createDisplayWaveform } from './displayWaveform';
 import type { FingertipStatus } from './fingertipStatus';
 import { createFrameClock } from './frameClock';
-import { hasFingerColour } from './frameColour';
+import { hasFingerColor } from './frameColor';
 import type { LiveSample } from './liveSample';
 import { createPlacementAdvisor } from './placementAdvisor';
 import { createPulseDetector } from './pulseDetector';
@@ -22,15 +22,15 @@ export function createFingertipMonitor(): FingertipMonitor {
   const gate = createQualityGate();
   const waveform = createDisplayWaveform();
   const advisor = createPlacementAdvisor();
-  let isFingerColoured = false;
+  let isFingerColored = false;
 
   function pushFrame(frame: ChannelFrame): LiveSample[] {
     const samples = detector.pushFrame(frame);
     const elapsedMs = clock.advanceTo(frame.timestampMs);
     if (elapsedMs === 0) return samples;
-    if (hasFiniteChannels(frame)) isFingerColoured = hasFingerColour(frame);
+    if (hasFiniteChannels(frame)) isFingerColored = hasFingerColor(frame);
     const quality = detector.getQuality();
-    const isCovered = isFingerColoured || quality > 0;
+    const isCovered = isFingerColored || quality > 0;
     const waveValue = waveform.pushVolume(isCovered ? detector.getVolume() : null, elapsedMs);
     gate.pushQuality(quality, elapsedMs);
     advisor.pushObservation({ isCovered, quality, waveValue }, elapsedMs);

@@ -1,7 +1,7 @@
 /** A longer gap between frames, or a step back of this size, breaks the signal. */
 export const MAX_FRAME_GAP_MS = 1000;
 
-export type FrameClock = {
+type FrameClock = {
   /**
    * Returns the time since the last accepted timestamp: 0 if `timestampMs` is repeated, out of
    * order or not finite, and MAX_FRAME_GAP_MS after a break. The first timestamp returns 0.

@@ -3,13 +3,17 @@ import { clampValue, computeMean, computeMedian } from '@/lib/math';
 import { isMeasurableInterval, type TimedBeat } from './beatTiming';
 import { MIN_INTERVAL_MS } from './beatTracker';
 import type { LiveSample } from './liveSample';
+import type { ValidBeat } from './pulseValidator';
 import { computeLogDistance } from './statistics';
-import { pushBounded } from './timeSeries';
+import { pushBounded, removeBefore, type TimedValue } from './timeSeries';
 
 /** Quality is the share of this many unrepaired intervals within the tolerance of their median. */
 const QUALITY_INTERVAL_COUNT = 11;
 const QUALITY_TOLERANCE = 0.25;
 const BPM_INTERVAL_COUNT = 4;
+const MIN_BPM_INTERVAL_COUNT = 2;
+/** An older interval does not show the present rate. */
+const MAX_BPM_INTERVAL_AGE_MS = 6000;
 /** Log distance at which an interval is nearer to double or half the reference than to it. */
 const MAX_INTERVAL_DISTANCE = Math.LN2 / 2;
 /** The pulse has stopped when no beat follows within two median intervals plus this. */
@@ -21,14 +25,15 @@ const TIMEOUT_MARGIN_MS = 700;
 const TRANSIT_TIME_GAIN = 0.05;
 const MAX_TRANSIT_CORRECTION_MS = 12;
 
-export type IntervalTracker = {
-  /**
-   * For the first beat of a pulse, `initialIntervalsMs` holds the intervals that established it;
-   * for a later beat it is empty. Returns null when `beat` is too close to the previous one.
-   */
-  pushBeat(beat: TimedBeat, initialIntervalsMs: readonly number[]): LiveSample | null;
+type IntervalTracker = {
+  /** Returns null when `beat` is too close to the previous one, or the rate is unknown. */
+  pushBeat(beat: TimedBeat, validBeat: ValidBeat): LiveSample | null;
   getQuality(nowMs: number): number;
 };
+
+function isSameBeatCount(intervalMs: number, referenceMs: number): boolean {
+  return computeLogDistance(intervalMs, referenceMs) < MAX_INTERVAL_DISTANCE;
+}
 
 function correctTransitTime(intervalMs: number, consecutiveMs: readonly number[]): number {
   if (consecutiveMs.length < 2) return intervalMs;
@@ -40,37 +45,56 @@ function correctTransitTime(intervalMs: number, consecutiveMs: readonly number[]
 
 /** Turns beats into samples: the interval, a steady rate and the quality. */
 export function createIntervalTracker(): IntervalTracker {
-  let previous: TimedBeat = { t: -Infinity, scaleOffsetMs: null };
+  let previous: TimedBeat = { t: -Infinity, scaleOffsetMs: 0 };
   let unrepairedMs: number[] = [];
   /** The latest intervals that span exactly one beat. */
-  let plausibleMs: number[] = [];
+  let plausibleIntervals: TimedValue[] = [];
   /** The last two measured intervals, if no unknown interval came since. */
   let consecutiveMs: number[] = [];
   let quality = 0;
   let deadlineMs = -Infinity;
 
-  /** Returns true if `intervalMs` is plausible. */
-  function recordInterval(intervalMs: number): boolean {
-    const isPlausible = [computeMedian(unrepairedMs), plausibleMs[plausibleMs.length - 1]].some(
-      (referenceMs) => computeLogDistance(intervalMs, referenceMs) < MAX_INTERVAL_DISTANCE
-    );
+  function hasRate(): boolean {
+    return plausibleIntervals.length >= MIN_BPM_INTERVAL_COUNT;
+  }
+
+  /** Returns true if `intervalMs` is plausible. It exceeds `cycleMs` after a withheld beat. */
+  function recordInterval(intervalMs: number, cycleMs: number, t: number): boolean {
+    const latestMs = plausibleIntervals.slice(-1).map(({ value }) => value);
+    const isPlausible =
+      isSameBeatCount(intervalMs, cycleMs) &&
+      [computeMedian(unrepairedMs), ...latestMs].some((referenceMs) =>
+        isSameBeatCount(intervalMs, referenceMs)
+      );
     pushBounded(unrepairedMs, intervalMs, QUALITY_INTERVAL_COUNT);
-    if (isPlausible) pushBounded(plausibleMs, intervalMs, BPM_INTERVAL_COUNT);
+    if (isPlausible) pushBounded(plausibleIntervals, { t, value: intervalMs }, BPM_INTERVAL_COUNT);
     return isPlausible;
   }
 
-  function pushBeat(beat: TimedBeat, initialIntervalsMs: readonly number[]): LiveSample | null {
+  function pushBeat(beat: TimedBeat, { cycle, initialIntervalsMs }: ValidBeat): LiveSample | null {
     const intervalMs = beat.t - previous.t;
     if (intervalMs < MIN_INTERVAL_MS) return null;
+    const isPreviousReported = hasRate();
     let ibiMs: number | null = null;
     if (initialIntervalsMs.length > 0) {
       unrepairedMs = initialIntervalsMs.slice(-QUALITY_INTERVAL_COUNT);
-      plausibleMs = [computeMedian(unrepairedMs)];
-    } else if (recordInterval(intervalMs) && isMeasurableInterval(previous, beat)) {
+      const initialMedianMs = computeMedian(unrepairedMs);
+      plausibleIntervals = unrepairedMs
+        .filter((value) => isSameBeatCount(value, initialMedianMs))
+        .slice(-BPM_INTERVAL_COUNT)
+        .map((value) => ({ t: beat.t, value }));
+    } else if (
+      !cycle.hasGap &&
+      recordInterval(intervalMs, cycle.durationMs, beat.t) &&
+      isPreviousReported &&
+      isMeasurableInterval(previous, beat)
+    ) {
       ibiMs = correctTransitTime(intervalMs, consecutiveMs);
     }
     consecutiveMs = ibiMs === null ? [] : [...consecutiveMs.slice(-1), intervalMs];
     previous = beat;
+    removeBefore(plausibleIntervals, beat.t - MAX_BPM_INTERVAL_AGE_MS);
+    if (!hasRate()) return null;
 
     const medianMs = computeMedian(unrepairedMs);
     const regularMs = unrepairedMs.filter(
@@ -78,7 +102,8 @@ export function createIntervalTracker(): IntervalTracker {
     );
     quality = regularMs.length / unrepairedMs.length;
     deadlineMs = beat.t + 2 * medianMs + TIMEOUT_MARGIN_MS;
-    return { t: beat.t, bpm: 60_000 / computeMean(plausibleMs), ibiMs, quality };
+    const bpm = 60_000 / computeMean(plausibleIntervals.map(({ value }) => value));
+    return { t: beat.t, bpm, ibiMs, quality };
   }
 
   return { pushBeat, getQuality: (nowMs) => (nowMs <= deadlineMs ? quality : 0) };

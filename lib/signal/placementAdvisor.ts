@@ -20,14 +20,14 @@ const CHANGE_DELAYS_MS: Record<FingerPlacement, number> = {
   warmHands: 2000,
 };
 
-export type PlacementObservation = {
+type PlacementObservation = {
   isCovered: boolean;
   quality: number;
   /** The band-passed absorbance. */
   waveValue: number;
 };
 
-export type PlacementAdvisor = {
+type PlacementAdvisor = {
   pushObservation(observation: PlacementObservation, elapsedMs: number): void;
   getPlacement(): FingerPlacement;
 };

@@ -1,5 +1,6 @@
 import { clampValue } from '@/lib/math';
 
+import type { FrameGaps } from './frameGaps';
 import { GRID_STEP_MS, type FilteredPoint } from './pulseFilter';
 import { computeDifferences, computeRms, computeSkewness, removeMean } from './statistics';
 import { pushBounded } from './timeSeries';
@@ -10,6 +11,8 @@ export type PulseCycle = {
   start: Upstroke;
   end: Upstroke;
   durationMs: number;
+  /** True if frames are missing, so that the cycle may span more than one beat. */
+  hasGap: boolean;
   /** The volume at SHAPE_LENGTH equal phases, detrended, with zero mean and unit RMS. */
   shape: number[];
   /** The net change in volume, in the units of `shape`. */
@@ -24,7 +27,7 @@ export type PulseCycle = {
   secondaryHeight: number;
 };
 
-export type CycleExtractor = {
+type CycleExtractor = {
   pushPoint(point: FilteredPoint): void;
   /** Returns the cycles between consecutive `beats` that are still in the history. */
   extractCycles(beats: readonly Upstroke[]): PulseCycle[];
@@ -43,7 +46,8 @@ function findLargestPeak(values: readonly number[]): number {
 function measureCycle(
   history: readonly FilteredPoint[],
   start: Upstroke,
-  end: Upstroke
+  end: Upstroke,
+  hasGap: boolean
 ): PulseCycle {
   const getPosition = (t: number): number => (t - history[0].t) / GRID_STEP_MS;
   const getVolume = (t: number): number => {
@@ -69,6 +73,7 @@ function measureCycle(
     start,
     end,
     durationMs,
+    hasGap,
     shape: volumes.map((volume) => volume / rms),
     drift: drift / rms,
     slopeSkewness: computeSkewness(slopes),
@@ -78,7 +83,7 @@ function measureCycle(
   };
 }
 
-export function createCycleExtractor(): CycleExtractor {
+export function createCycleExtractor(gaps: FrameGaps): CycleExtractor {
   const history: FilteredPoint[] = [];
   let cycles: PulseCycle[] = [];
   return {
@@ -88,7 +93,7 @@ export function createCycleExtractor(): CycleExtractor {
       cycles = retained.slice(1).map((end, index) => {
         const start = retained[index];
         const cached = cycles.find((cycle) => cycle.end === end && cycle.start === start);
-        return cached ?? measureCycle(history, start, end);
+        return cached ?? measureCycle(history, start, end, gaps.hasGap(start.t, end.t));
       });
       return cycles;
     },

@@ -1,6 +1,6 @@
 import { hasFiniteChannels, type ChannelFrame } from './channelFrame';
 import { createFrameClock, MAX_FRAME_GAP_MS } from './frameClock';
-import { computeRedShare, isDarkFrame } from './frameColour';
+import { computeRedShare, lacksRedLight } from './frameColor';
 import type { LiveSample } from './liveSample';
 import { createPulsePipeline, type PulsePipeline } from './pulsePipeline';
 import { applyLowPass } from './timeSeries';
@@ -37,12 +37,12 @@ export function createPulseDetector(): PulseDetector {
     if (elapsedMs === 0) return [];
     nowMs = frame.timestampMs;
     gapMs += elapsedMs;
-    // An established pulse bridges a dark frame. Noise around the dark level must not accumulate.
-    if (gapMs >= MAX_FRAME_GAP_MS || (isDarkFrame(frame) && getQuality() === 0)) {
+    // An established pulse bridges an unusable frame. Noise around that limit must not accumulate.
+    if (gapMs >= MAX_FRAME_GAP_MS || (lacksRedLight(frame) && getQuality() === 0)) {
       pipeline = null;
       volume = null;
     }
-    if (!hasFiniteChannels(frame) || isDarkFrame(frame)) return [];
+    if (!hasFiniteChannels(frame) || lacksRedLight(frame)) return [];
     gapMs = 0;
 
     const redShare = computeRedShare(frame);

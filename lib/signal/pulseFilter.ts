@@ -11,7 +11,7 @@ export type FilteredPoint = {
   slope: number;
 };
 
-export type PulseFilter = {
+type PulseFilter = {
   /** Returns the points of the uniform grid that `volume` completes. */
   pushVolume(volume: TimedValue): FilteredPoint[];
 };

@@ -1,7 +1,8 @@
 import { measureBeatTime, TIMING_HISTORY_MS } from './beatTiming';
 import { createBeatTracker } from './beatTracker';
 import type { ChannelFrame } from './channelFrame';
-import { hasFingerColour } from './frameColour';
+import { hasFingerColor } from './frameColor';
+import { createFrameGaps } from './frameGaps';
 import { createIntervalTracker } from './intervalTracker';
 import type { LiveSample } from './liveSample';
 import { createCycleExtractor } from './pulseCycle';
@@ -21,11 +22,12 @@ export type PulsePipeline = {
 export function createPulsePipeline(firstFrame: ChannelFrame): PulsePipeline {
   let latest: TimedValue = { t: firstFrame.timestampMs, value: 0 };
   const volumes = [latest];
+  const gaps = createFrameGaps();
   const volumeSignal = createVolumeSignal(firstFrame);
   const filter = createPulseFilter(latest);
   const upstrokeFinder = createUpstrokeFinder();
   const beatTracker = createBeatTracker();
-  const cycleExtractor = createCycleExtractor();
+  const cycleExtractor = createCycleExtractor(gaps);
   const validator = createPulseValidator();
   const intervalTracker = createIntervalTracker();
 
@@ -36,14 +38,15 @@ export function createPulsePipeline(firstFrame: ChannelFrame): PulsePipeline {
     const beats = beatTracker.confirmBeat(point.t);
     if (!beats) return null;
     const cycles = cycleExtractor.extractCycles(beats);
-    const validBeat = validator.validateBeat(cycles, hasFingerColour(frame));
+    const validBeat = validator.validateBeat(cycles, hasFingerColor(frame));
     if (!validBeat) return null;
-    const beat = measureBeatTime(volumes, beats[beats.length - 1].t, validBeat.widthMs);
-    return intervalTracker.pushBeat(beat, validBeat.initialIntervalsMs);
+    const beat = measureBeatTime(volumes, validBeat.cycle.end.t, validBeat.widthMs);
+    return intervalTracker.pushBeat(beat, validBeat);
   }
 
   function pushFrame(frame: ChannelFrame): LiveSample[] {
     const t = frame.timestampMs;
+    gaps.pushFrameInterval(latest.t, t);
     latest = { t, value: volumeSignal.pushFrame(frame, t - latest.t) };
     volumes.push(latest);
     const samples: LiveSample[] = [];

@@ -1,11 +1,11 @@
 import type { FingertipStatus } from './fingertipStatus';
 
 export const GATE_QUALITY = 0.6;
-export const GATE_DURATION_MS = 5000;
+const GATE_DURATION_MS = 5000;
 const WEAK_QUALITY = 0.4;
 const WEAK_DURATION_MS = 10_000;
 
-export type QualityGate = {
+type QualityGate = {
   /** Records that the quality became `quality` at the end of the last `elapsedMs`. */
   pushQuality(quality: number, elapsedMs: number): void;
   getState(): Pick<FingertipStatus, 'gateRemainingMs' | 'isWeak'>;

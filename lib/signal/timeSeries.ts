@@ -26,3 +26,10 @@ export function applyLowPass(
 ): number {
   return input + (state - input) * Math.exp(-elapsedMs / timeConstantMs);
 }
+
+const MAX_FRAME_INTERVAL_MS = 35;
+
+/** Scales a `change` over `elapsedMs` to one frame at 30 fps, so a dropped frame is not a step. */
+export function scaleToFrameInterval(change: number, elapsedMs: number): number {
+  return change * Math.min(1, MAX_FRAME_INTERVAL_MS / elapsedMs);
+}

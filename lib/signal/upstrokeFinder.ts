@@ -23,7 +23,7 @@ export const TYPICAL_WIDTH_MS = 70;
 const BLOCK_MS = 1500;
 const BLOCK_COUNT = 4;
 
-export type UpstrokeFinder = {
+type UpstrokeFinder = {
   /** `volumes` are the unfiltered values around `point`. */
   pushPoint(point: FilteredPoint, volumes: readonly TimedValue[]): Upstroke | null;
 };

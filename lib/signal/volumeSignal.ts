@@ -1,5 +1,6 @@
 import type { ChannelFrame } from './channelFrame';
-import { MIN_USABLE_LEVEL } from './frameColour';
+import { MIN_USABLE_LEVEL } from './frameColor';
+import { scaleToFrameInterval } from './timeSeries';
 
 /** Green replaces red above the first level, and red returns below the second. */
 const CLIPPED_LEVEL = 252;
@@ -24,18 +25,20 @@ function createChannel(level: number): Channel {
 }
 
 /** Returns the change in absorbance since the previous frame, or 0 for an exposure step. */
-function advanceChannel(channel: Channel, level: number, decay: number): number {
+function advanceChannel(channel: Channel, level: number, elapsedMs: number): number {
   const logLevel = computeLogLevel(level);
   const change = channel.logLevel - logLevel;
-  const isStep = Math.abs(change) > STEP_FACTOR * channel.envelope;
+  const magnitude = scaleToFrameInterval(Math.abs(change), elapsedMs);
+  const decay = Math.exp(-elapsedMs / ENVELOPE_DECAY_MS);
+  const isStep = magnitude > STEP_FACTOR * channel.envelope;
   channel.logLevel = logLevel;
   channel.envelope = isStep
     ? channel.envelope * ENVELOPE_GROWTH
-    : Math.max(MIN_ENVELOPE, channel.envelope * decay, Math.abs(change));
+    : Math.max(MIN_ENVELOPE, channel.envelope * decay, magnitude);
   return isStep ? 0 : change;
 }
 
-export type VolumeSignal = {
+type VolumeSignal = {
   /** Returns the blood volume at `frame`, as absorbance relative to the first frame. */
   pushFrame(frame: ChannelFrame, elapsedMs: number): number;
 };
@@ -49,9 +52,8 @@ export function createVolumeSignal(firstFrame: ChannelFrame): VolumeSignal {
   let volume = 0;
 
   function pushFrame(frame: ChannelFrame, elapsedMs: number): number {
-    const decay = Math.exp(-elapsedMs / ENVELOPE_DECAY_MS);
-    const redChange = advanceChannel(red, frame.red, decay);
-    const greenChange = advanceChannel(green, frame.green, decay);
+    const redChange = advanceChannel(red, frame.red, elapsedMs);
+    const greenChange = advanceChannel(green, frame.green, elapsedMs);
     if (frame.red < UNCLIPPED_LEVEL || frame.green < MIN_USABLE_LEVEL / 2) greenGain = null;
     else if (frame.red > CLIPPED_LEVEL && frame.green >= MIN_USABLE_LEVEL) {
       greenGain ??= red.envelope / green.envelope;

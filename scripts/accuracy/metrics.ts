@@ -9,14 +9,14 @@ const LAG_RANGE_MS = 400;
 const LAG_STEP_MS = 5;
 const RATE_WINDOW_MS = 10_000;
 
-export type BeatComparison = {
+type BeatComparison = {
   referenceCount: number;
   matchCount: number;
   intervalErrorsMs: number[];
   /** One entry for each detected beat. */
   latenciesMs: number[];
 };
-export type RateComparison = { windowCount: number; errorsBpm: number[] };
+type RateComparison = { windowCount: number; errorsBpm: number[] };
 
 export type BeatMetrics = Record<
   'f1' | 'intervalMaeMs' | 'intervalCoverage' | 'latencyP95Ms',

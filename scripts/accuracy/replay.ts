@@ -4,7 +4,7 @@ import type { LiveSample } from '@/lib/signal/liveSample';
 
 export type ReportedSample = LiveSample & { reportedAtMs: number };
 
-export type Replay = {
+type Replay = {
   samples: ReportedSample[];
   /** Timestamp of the frame that first opened the start gate, or Infinity if none did. */
   gateOpenMs: number;

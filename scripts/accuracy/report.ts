@@ -13,7 +13,7 @@ import { replayFrames, type ReportedSample } from './replay';
 
 export type ReportRow<Metrics> = { name: string; gateOpenSeconds: number; metrics: Metrics };
 
-export type AccuracyReport = {
+type AccuracyReport = {
   beatRows: ReportRow<BeatMetrics>[];
   rateRows: ReportRow<RateMetrics>[];
   pooled: BeatMetrics & RateMetrics & { medianGateOpenSeconds: number };

@@ -39,4 +39,14 @@ export function changeFrames(
   );
 }
 
+/** Drops the frames in the first `gapMs` of every `periodMs`, from `startMs` on. */
+export function dropFrames(
+  frames: readonly ChannelFrame[],
+  { gapMs, periodMs, startMs = 0 }: { gapMs: number; periodMs: number; startMs?: number }
+): ChannelFrame[] {
+  return frames.filter(
+    ({ timestampMs }) => timestampMs < startMs || (timestampMs - startMs) % periodMs >= gapMs
+  );
+}
+
 export const UNCOVERED_LENS = { red: 120, green: 112, blue: 100 };

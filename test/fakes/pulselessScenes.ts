@@ -5,13 +5,13 @@ import type { ChannelFrame } from '@/lib/signal/channelFrame';
 type Random = () => number;
 /** Returns a brightness deviation of about unit size. It is called once for each frame. */
 type Waveform = (seconds: number) => number;
-type Colour = [red: number, green: number, blue: number];
+type Color = [red: number, green: number, blue: number];
 
 const FRAME_RATE_HZ = 30;
-/** Noise is given the colour of a lit finger, so that colour cannot be what rejects it. */
-const FINGER: Colour = [200, 30, 15];
-const ROOM: Colour = [130, 115, 95];
-const DARK: Colour = [2, 2, 2];
+/** Noise is given the color of a lit finger, so that color cannot be what rejects it. */
+const FINGER: Color = [200, 30, 15];
+const ROOM: Color = [130, 115, 95];
+const DARK: Color = [2, 2, 2];
 
 function createWhiteNoise(random: Random): Waveform {
   return () => drawGaussian(random);
@@ -76,9 +76,9 @@ const SCENES = {
   darkFrames: [DARK, createWhiteNoise],
   sineFlicker: [ROOM, (random) => createSine(random, 0.7, 5)],
   squareFlicker: [ROOM, createSquareWave],
-} satisfies Record<string, [Colour, (random: Random) => Waveform]>;
+} satisfies Record<string, [Color, (random: Random) => Waveform]>;
 
-export type PulselessScene = keyof typeof SCENES;
+type PulselessScene = keyof typeof SCENES;
 export const PULSELESS_SCENES = Object.keys(SCENES) as PulselessScene[];
 
 /** `seed` selects the amplitude (0.1 to 5 levels). Odd seeds add sensor noise. */

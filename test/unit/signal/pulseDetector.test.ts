@@ -7,6 +7,7 @@ import { compareBeats, computeBeatMetrics } from '@/scripts/accuracy/metrics';
 import { replayFrames } from '@/scripts/accuracy/replay';
 import { readCoherenceScore } from '@/test/fakes/beatSeries';
 import { changeFrames, createPulseSeries, UNCOVERED_LENS } from '@/test/fakes/frameSeries';
+import { createPulselessFrames } from '@/test/fakes/pulselessScenes';
 
 const { frames, beatTimesMs } = createPulseSeries();
 const WHOLE_SERIES: [number, number] = [0, Infinity];
@@ -45,12 +46,18 @@ describe('pulse shapes and rates', () => {
     expectAccurateBeats(createPulseSeries({ pulseDepth: 0.0012, noiseLevel: 0.005 }).frames);
   });
 
+  it('follows a finger that white balance renders green', () => {
+    expectAccurateBeats(
+      createPulseSeries({ red: 35, green: 85, blue: 45, noiseLevel: 0.01 }).frames
+    );
+  });
+
   it('keeps following a pulse that becomes noisy', () => {
     const noisy = createPulseSeries({ noiseLevel: 0.6 }).frames;
     expect(scoreFrames([...frames.slice(0, 400), ...noisy.slice(400)], beatTimesMs).f1).toBe(1);
   });
 
-  it('follows a symmetric wave that has the colour of a finger', () => {
+  it('follows a symmetric wave that has the color of a finger', () => {
     const samples = detectSamples(
       changeFrames(frames, WHOLE_SERIES, ({ timestampMs }) => ({
         red: 200 + 2 * Math.sin((2 * Math.PI * timestampMs) / 800),
@@ -162,6 +169,23 @@ describe('interruptions', () => {
     expect(resumed.t).toBeLessThan(23_000);
     expect(resumed.ibiMs).toBeNull();
     expect(later.filter(({ ibiMs }) => ibiMs !== null).length).toBeGreaterThanOrEqual(6);
+  });
+
+  it('resumes sooner after a movement when the pulse returns at the same rate', () => {
+    const movement = createPulselessFrames('handMovement', 4, 28_000).slice(360);
+    const returning = createPulseSeries({
+      swingBpm: 2,
+      noiseLevel: 0.6,
+      durationMs: 50_000,
+    }).frames.slice(840);
+    const [sameRateMs, otherRateMs] = [66, 100].map((bpm) => {
+      const initial = createPulseSeries({ bpm, swingBpm: 2, durationMs: 12_000 }).frames;
+      return (
+        detectSamples([...initial, ...movement, ...returning]).find(({ t }) => t > 17_000)?.t ?? NaN
+      );
+    });
+    expect(sameRateMs).toBeGreaterThan(28_000);
+    expect(sameRateMs).toBeLessThan(otherRateMs);
   });
 
   it('keeps the BPM steady through a missed beat, and lowers the quality', () => {

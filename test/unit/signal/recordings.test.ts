@@ -1,8 +1,10 @@
 import path from 'node:path';
 
 import { loadRecordings, readNumericRows } from '@/scripts/accuracy/recordings';
+import { replayFrames } from '@/scripts/accuracy/replay';
 import { createAccuracyReport } from '@/scripts/accuracy/report';
 import { createIntervalSamples, readCoherenceScore } from '@/test/fakes/beatSeries';
+import { dropFrames } from '@/test/fakes/frameSeries';
 
 const directory = process.env.RECORDINGS_DIRECTORY ?? '';
 const describeWithRecordings = directory ? describe : describe.skip;
@@ -18,6 +20,19 @@ describeWithRecordings('recordings in RECORDINGS_DIRECTORY', () => {
     expect(pooled.latencyP95Ms).toBeLessThanOrEqual(550);
     expect(pooled.medianGateOpenSeconds).toBeLessThanOrEqual(12);
     expect([...beatRows, ...rateRows].filter((row) => row.gateOpenSeconds > 30)).toEqual([]);
+  });
+
+  it('give no wrong rate when gaps between frames hide beats', () => {
+    const errorRatios = loadRecordings(directory).withRates.flatMap(({ frames, reference }) =>
+      [2000, 3000, 7000]
+        .flatMap((periodMs) => replayFrames(dropFrames(frames, { gapMs: 600, periodMs })).samples)
+        .flatMap(({ t, bpm }) => {
+          const expected = reference.find((rate) => rate.t >= t);
+          return expected ? Math.abs(bpm / expected.value - 1) : [];
+        })
+    );
+    expect(errorRatios.length).toBeGreaterThan(1000);
+    expect(Math.max(...errorRatios)).toBeLessThan(0.3);
   });
 
   // The expected scores come from an independent SciPy implementation.

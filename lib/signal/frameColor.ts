@@ -6,14 +6,19 @@ import type { ChannelFrame } from './channelFrame';
 export const MIN_USABLE_LEVEL = 8;
 /** Lit tissue transmits several times more red than green or blue. A room does not. */
 const MIN_RED_DOMINANCE = 1.6;
+/** White balance can raise a finger's green or blue to about half this multiple of its red. */
+const MAX_RED_DEFICIT = 5;
 
-export function isDarkFrame({ red }: ChannelFrame): boolean {
-  return red < MIN_USABLE_LEVEL;
+/** True if the frame is too dark, green or blue to be a lit finger, whatever its waveform. */
+export function lacksRedLight({ red, green, blue }: ChannelFrame): boolean {
+  return red < MIN_USABLE_LEVEL || Math.max(green, blue) > MAX_RED_DEFICIT * red;
 }
 
 /** False does not rule out a finger: some white balance settings render one grey. */
-export function hasFingerColour(frame: ChannelFrame): boolean {
-  return !isDarkFrame(frame) && frame.red >= MIN_RED_DOMINANCE * Math.max(frame.green, frame.blue);
+export function hasFingerColor(frame: ChannelFrame): boolean {
+  return (
+    !lacksRedLight(frame) && frame.red >= MIN_RED_DOMINANCE * Math.max(frame.green, frame.blue)
+  );
 }
 
 /** Returns red's share of the total. It changes with what covers the lens, not with exposure. */
