@@ -29,21 +29,21 @@ function convertToYuv({ red, green, blue }: ChannelFrame) {
 }
 
 /** Interpolates the colours of `frames` linearly at the video's constant frame rate. */
-function resampleColours(frames: ChannelFrame[]) {
-  const colours: number[][] = [];
-  const getNextTimeMs = () => frames[0].timestampMs + (colours.length * 1000) / frameRate;
+function resampleColors(frames: ChannelFrame[]) {
+  const colors: number[][] = [];
+  const getNextTimeMs = () => frames[0].timestampMs + (colors.length * 1000) / frameRate;
   for (let index = 1; index < frames.length; index++) {
     const [previous, next] = [frames[index - 1], frames[index]];
     const [previousYuv, nextYuv] = [convertToYuv(previous), convertToYuv(next)];
     while (getNextTimeMs() < next.timestampMs) {
       const weight =
         (getNextTimeMs() - previous.timestampMs) / (next.timestampMs - previous.timestampMs);
-      colours.push(
+      colors.push(
         previousYuv.map((level, planeIndex) => level + weight * (nextYuv[planeIndex] - level))
       );
     }
   }
-  return colours;
+  return colors;
 }
 
 /**
@@ -51,19 +51,19 @@ function resampleColours(frames: ChannelFrame[]) {
  * minute. Pixels are dithered, because a pulse is about one 8-bit level.
  */
 export function writeCameraVideo(frames: ChannelFrame[], outputPath: string) {
-  const colours = resampleColours(frames);
-  if (colours.length === 0) throw new RangeError('frames must span more than 0 ms');
+  const colors = resampleColors(frames);
+  if (colors.length === 0) throw new RangeError('frames must span more than 0 ms');
   const lumaCount = width * height;
   const dithers = [lumaCount, lumaCount / 4, lumaCount / 4].map(createDither);
   const chunks = [
     Buffer.from(`YUV4MPEG2 W${width} H${height} F${frameRate}:1 Ip A1:1 C420mpeg2\n`),
   ];
-  for (const colour of colours) {
+  for (const color of colors) {
     chunks.push(Buffer.from('FRAME\n'));
     dithers.forEach((dither, planeIndex) => {
       const plane = new Uint8ClampedArray(dither.length);
       for (let index = 0; index < plane.length; index++)
-        plane[index] = colour[planeIndex] + dither[index];
+        plane[index] = color[planeIndex] + dither[index];
       chunks.push(Buffer.from(plane.buffer));
     });
   }
