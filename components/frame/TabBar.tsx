@@ -1,5 +1,4 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { memo, useEffect, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -7,8 +6,6 @@ import { commonStrings } from '@/content/strings/common';
 
 import { BarButton } from './BarButton';
 import { FloatingBar } from './FloatingBar';
-
-const PRELOAD_INTERVAL_MS = 300;
 
 /** iOS has no trait for a tab, so VoiceOver would read one as plain text. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
@@ -45,25 +42,17 @@ const TabItem = memo(function TabItem({
   );
 });
 
-export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
-  const { navigate, preload } = navigation;
+type TabBarProps = Pick<TabItemProps, 'onSelect'> & { selectedRouteName: string };
 
-  // Mounts the tabs one at a time after launch, which delays neither the launch nor a first visit.
-  useEffect(() => {
-    const timerIds = TABS.map(({ routeName }, index) =>
-      setTimeout(() => preload(routeName), (index + 1) * PRELOAD_INTERVAL_MS)
-    );
-    return () => timerIds.forEach(clearTimeout);
-  }, [preload]);
-
+export function TabBar({ selectedRouteName, onSelect }: TabBarProps): ReactElement {
   return (
     <FloatingBar edge="bottom" role="tablist">
       {TABS.map((tab) => (
         <TabItem
           key={tab.routeName}
           {...tab}
-          isSelected={state.routes[state.index].name === tab.routeName}
-          onSelect={navigate}
+          isSelected={selectedRouteName === tab.routeName}
+          onSelect={onSelect}
         />
       ))}
     </FloatingBar>

@@ -89,8 +89,12 @@
   content: attr(data-message);
 }
 
-/* Removes inactive tabs from the keyboard order.
-   They are hidden only during keyboard use, since showing one again repaints it. */
-.dev-phone:has(:focus-visible) [aria-hidden='true']:has([data-testid='top-bar']) {
+/* Keeps a hidden tab painted, as a phone's views are. */
+[data-testid='tab-scene'] {
+  will-change: opacity;
+}
+
+/* Removes hidden tabs from the keyboard order. */
+.dev-phone:has(:focus-visible) [data-testid='tab-scene'][aria-hidden='true'] {
   visibility: hidden;
 }

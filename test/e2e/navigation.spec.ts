@@ -159,3 +159,13 @@ test.describe('on a touch screen', () => {
     await expect(app.getButton('Resume')).toBeVisible();
   });
 });
+
+test('the keyboard order leaves out hidden tabs', async ({ app, page }) => {
+  await app.openHome();
+  await app.openTab('Space');
+  await app.openTab('Home');
+  for (let index = 0; index < 14; index++) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+  }
+});

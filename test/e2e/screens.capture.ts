@@ -7,7 +7,7 @@ const OUTPUT_DIRECTORY = 'build/screenshots';
 function scrollContent(fraction: number) {
   const scrollers = [...document.querySelectorAll('div')].filter(
     (element) =>
-      element.checkVisibility({ visibilityProperty: true }) &&
+      element.checkVisibility({ opacityProperty: true }) &&
       element.scrollHeight > element.clientHeight + 40 &&
       getComputedStyle(element).overflowY === 'auto'
   );

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { redirectSystemPath } from '@/app/+native-intent';
@@ -77,9 +78,9 @@ test('Progress shows maintenance weeks and the sessions of a date', async () => 
   expectText(/Completed · /);
 });
 
-test('Space saves a check for today and expands its note', async () => {
+test('Home links to Space, which saves a check and expands its note, and Back returns', async () => {
   const app = await renderApp();
-  await openTab('Space');
+  await pressControl(/^Set up your room/);
   await pressControl('Sound', 'checkbox');
   await pressControl('Why it helps: Sound');
   expectText(/^Words and alerts/);
@@ -87,6 +88,8 @@ test('Space saves a check for today and expands its note', async () => {
     sound: true,
     light: false,
   });
+  await runAndSettle(router.back);
+  expectText('Day 1');
 });
 
 test('a draft survives Back and a Quick Reset, and playback stops in the background', async () => {
