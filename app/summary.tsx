@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { openHelp } from '@/components/frame/HeaderBar';
+import { HelpAction } from '@/components/frame/HeaderBar';
 import { Page } from '@/components/frame/Page';
 import { CalmRating } from '@/components/summary/CalmRating';
 import { IconBadge } from '@/components/ui/IconBadge';
@@ -29,14 +29,14 @@ export default function SummaryScreen(): ReactElement | null {
           graphic={<IconBadge isLarge icon="checkmark" color="success" />}
           title={strings.formatCompletedTitle(dayNumber)}
           message={strings.completedMessage}
-          onHelp={openHelp}
+          action={<HelpAction />}
         />
       ) : (
         <PageIntro
           graphic={<IconBadge isLarge icon="leaf-outline" color="breath" />}
           title={strings.sessionEnded}
           message={strings.incompleteMessage}
-          onHelp={openHelp}
+          action={<HelpAction />}
         />
       )}
       <StatTiles

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { openHelp } from '@/components/frame/HeaderBar';
+import { HelpAction } from '@/components/frame/HeaderBar';
 import { Page } from '@/components/frame/Page';
 import { CrisisCard } from '@/components/help/CrisisCard';
 import { DisclaimerCard } from '@/components/help/DisclaimerCard';
@@ -26,7 +26,7 @@ export default function WelcomeScreen(): ReactElement {
         graphic={<AppMark />}
         title={commonStrings.appName}
         message={welcomeStrings.tagline}
-        onHelp={openHelp}
+        action={<HelpAction />}
       />
       <DisclaimerCard />
       <CrisisCard />

@@ -6,9 +6,9 @@ import {
   PACKET_FLAGS,
   type HeartRateMeasurement,
 } from '@/lib/heart/heartRatePacket';
-import { MS_PER_MINUTE } from '@/lib/heart/heartRateRange';
 import type { DiscoveredSensor, SourceAvailability, SourceBlocker } from '@/lib/heart/heartSource';
-import { createScope } from '@/lib/heart/scope';
+import { createScope } from '@/lib/scope';
+import { MS_PER_MINUTE } from '@/lib/signal/heartRateRange';
 
 import { getScriptedBpm, type HeartScriptOptions } from './fakeWatch';
 

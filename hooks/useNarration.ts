@@ -1,6 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 
+import { createScope } from '@/lib/scope';
 import type { StopNarration } from '@/lib/speech/narrator';
 
 import { useRuntime } from './useRuntime';
@@ -24,17 +25,17 @@ export function useNarration(): Narration {
   useFocusEffect(useCallback(() => stopPlayback, [stopPlayback]));
 
   function playText(text: string): void {
-    const releaseFunctions = [
+    const scope = createScope([
       services.audio.acquireFocus(stopPlayback),
       services.wakeLock.acquireWakeLock(),
       services.lifecycle.onForegroundChange(stopPlayback),
-    ];
+    ]);
     const { voiceRate } = stores.settings.getState().settings;
     setHasFailed(false);
     stopNarrationRef.current = narrator.speakText(text, voiceRate, {
       onSentence: setSentenceIndex,
       onEnd(outcome) {
-        releaseFunctions.forEach((release) => release());
+        scope.close();
         setSentenceIndex(null);
         setHasFailed(outcome === 'failed');
       },

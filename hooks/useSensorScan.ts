@@ -7,6 +7,7 @@ import type {
   SourceAvailability,
 } from '@/lib/heart/heartSource';
 import { runDetached } from '@/lib/logger';
+import { createScope } from '@/lib/scope';
 
 import { useRuntime } from './useRuntime';
 
@@ -36,14 +37,14 @@ export function useSensorScan(): SensorScan {
   useFocusEffect(
     useCallback(() => {
       if (!isScanning) return undefined;
-      const subscriptions = [
+      const scope = createScope([
         services.lifecycle.onForegroundChange(setIsScanning),
         services.heartSources.bluetooth.scanSensors(setSensors, ({ code }) => {
           setProblem(getScanProblem(code));
           setIsScanning(false);
         }),
-      ];
-      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+      ]);
+      return scope.close;
     }, [services, isScanning])
   );
 

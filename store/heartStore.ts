@@ -10,7 +10,7 @@ import {
 } from '@/lib/heart/liveConnection';
 import { createTorchTimer } from '@/lib/heart/liveTorchTimer';
 import { createSimulatedSource } from '@/lib/heart/simulatedSource';
-import { logFailure, runDetached } from '@/lib/logger';
+import { runDetached } from '@/lib/logger';
 import type { AppServices } from '@/lib/services';
 import type { LiveContext } from '@/lib/session/utteranceSelector';
 import type { FingertipStatus } from '@/lib/signal/fingertipStatus';
@@ -101,12 +101,7 @@ export function createHeartStore({
       kind: DeviceSourceKind,
       method: 'getAvailability' | 'requestAccess'
     ): Promise<void> {
-      try {
-        setAvailability(kind, await sources[kind][method]());
-      } catch (error) {
-        logFailure(`${kind} ${method}`, error);
-        setAvailability(kind, 'unsupported');
-      }
+      setAvailability(kind, await sources[kind][method]());
     }
 
     function syncConnection(): void {

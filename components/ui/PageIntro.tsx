@@ -2,16 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/metrics';
-import { commonStrings } from '@/content/strings/common';
 import { useAppearance } from '@/hooks/useAppearance';
 
 import { AppText } from './AppText';
-import { IconAction } from './IconAction';
 
-type PageIntroProps = { graphic: ReactNode; title: string; message: string; onHelp?: () => void };
+type PageIntroProps = { graphic: ReactNode; title: string; message: string; action?: ReactNode };
 
 /** The centred top of a page that has no header. */
-export function PageIntro({ graphic, title, message, onHelp }: PageIntroProps): ReactElement {
+export function PageIntro({ graphic, title, message, action }: PageIntroProps): ReactElement {
   const { isShort } = useAppearance();
   return (
     <View style={[styles.intro, { paddingTop: isShort ? SPACE.xs : SPACE.xl }]}>
@@ -22,11 +20,7 @@ export function PageIntro({ graphic, title, message, onHelp }: PageIntroProps): 
       <AppText color="textSecondary" isCentered>
         {message}
       </AppText>
-      {onHelp && (
-        <View style={styles.corner}>
-          <IconAction icon="help-buoy-outline" label={commonStrings.help} onPress={onHelp} />
-        </View>
-      )}
+      {action && <View style={styles.corner}>{action}</View>}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { Clock } from '@/lib/clock';
-import { createScope } from '@/lib/heart/scope';
 import { UNRESTRICTED_ACCESS } from '@/lib/heart/sourceAccess';
+import { createScope } from '@/lib/scope';
 import type { ChannelFrame } from '@/lib/signal/channelFrame';
 import type { ChannelMeans } from '@/lib/signal/channelMeans';
 

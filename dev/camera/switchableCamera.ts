@@ -1,6 +1,6 @@
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 import type { CameraDevice } from '@/lib/heart/cameraDevice';
-import { createScope } from '@/lib/heart/scope';
+import { createScope } from '@/lib/scope';
 
 import type { FrameFeed } from './frameFeed';
 

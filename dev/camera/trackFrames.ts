@@ -1,4 +1,4 @@
-import type { Scope } from '@/lib/heart/scope';
+import type { Scope } from '@/lib/scope';
 import { computeChannelMeans, type ChannelMeans } from '@/lib/signal/channelMeans';
 
 /** The format requested from the browser. A small frame is enough for channel means. */

@@ -2,8 +2,8 @@ import type { Clock } from '@/lib/clock';
 import type { CaptureListener } from '@/lib/heart/cameraDevice';
 import type { SourceAvailability, SourceBlocker } from '@/lib/heart/heartSource';
 import { logRedactedFailure } from '@/lib/heart/redactedLog';
-import { createScope, type Scope } from '@/lib/heart/scope';
 import { createTimestampMapper } from '@/lib/heart/timestampMapper';
+import { createScope, type Scope } from '@/lib/scope';
 
 import type { FrameFeed } from './frameFeed';
 import { readTrackFrames, WEBCAM_FORMAT } from './trackFrames';

@@ -1,9 +1,9 @@
 import { createEmitter } from '@/lib/emitter';
+import { createScope, type Scope } from '@/lib/scope';
 import type { LiveSample } from '@/lib/signal/liveSample';
 
-import type { HeartSource, HeartSourceError } from './heartSource';
+import { isRecoverableError, type HeartSource, type HeartSourceError } from './heartSource';
 import { tryOperation } from './redactedLog';
-import { createScope, type Scope } from './scope';
 import {
   getStartBlocker,
   guardAccess,
@@ -40,7 +40,7 @@ export function createBaseSource(
       },
       emitError(code) {
         if (!scope.isOpen()) return;
-        if (code !== 'signalLost' && code !== 'interrupted') scope.close();
+        if (!isRecoverableError(code)) scope.close();
         errors.emit({ code });
       },
     };

@@ -15,10 +15,16 @@ export type SourceAvailability = 'available' | 'needsPermission' | SourceBlocker
  */
 export type HeartSourceError = { code: SourceBlocker | 'signalLost' | 'interrupted' | 'failed' };
 
+export function isRecoverableError(
+  code: HeartSourceError['code']
+): code is 'signalLost' | 'interrupted' {
+  return code === 'signalLost' || code === 'interrupted';
+}
+
 export interface HeartSource {
-  /** Never shows a system prompt. */
+  /** Never prompts and never rejects: a failed check returns `unsupported`. */
   getAvailability(): Promise<SourceAvailability>;
-  /** Shows the system prompt if one is due, and returns the resulting availability. */
+  /** Shows the system prompt if one is due, and returns the resulting availability. Never rejects. */
   requestAccess(): Promise<SourceAvailability>;
   /** Idempotent. Never prompts and never rejects: failures go to `onError`. */
   start(): Promise<void>;

@@ -1,4 +1,5 @@
 import type { CancelTimer, Clock } from '@/lib/clock';
+import { MS_PER_MINUTE } from '@/lib/signal/heartRateRange';
 import type { LiveSample } from '@/lib/signal/liveSample';
 import type { SourceKind } from '@/lib/sourceKind';
 
@@ -41,7 +42,10 @@ export function createBeatScheduler(
       if (source === 'camera' || source === 'simulated') {
         onBeat();
       } else if (ibiMs === null) {
-        reportedRate = { intervalMs: 60_000 / bpm, expiryMs: nowMs + STALE_TIMEOUT_MS[source] };
+        reportedRate = {
+          intervalMs: MS_PER_MINUTE / bpm,
+          expiryMs: nowMs + STALE_TIMEOUT_MS[source],
+        };
         continueAtReportedRate();
       } else {
         reportedRate = null;

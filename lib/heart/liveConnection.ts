@@ -1,14 +1,15 @@
 import type { Clock } from '@/lib/clock';
-import type { Unsubscribe } from '@/lib/emitter';
 import { runDetached } from '@/lib/logger';
+import { createScope, type Scope } from '@/lib/scope';
 import type { FingertipStatus } from '@/lib/signal/fingertipStatus';
 import type { SourceKind } from '@/lib/sourceKind';
 
-import type {
-  CameraHeartSource,
-  HeartSource,
-  HeartSourceError,
-  SourceBlocker,
+import {
+  isRecoverableError,
+  type CameraHeartSource,
+  type HeartSource,
+  type HeartSourceError,
+  type SourceBlocker,
 } from './heartSource';
 import { createBeatScheduler } from './liveBeats';
 import { createLiveReadingTracker, type LiveReading } from './liveReading';
@@ -42,7 +43,7 @@ export function createLiveConnection(
 ): LiveConnection {
   const tracker = createLiveReadingTracker(kind);
   const beatScheduler = createBeatScheduler(clock, kind, listeners.onBeat);
-  let subscriptions: Unsubscribe[] = [];
+  let subscriptions: Scope | undefined;
   let isRunning = false;
   let isWeak = false;
   let errorState: 'lost' | 'failed' | null = null;
@@ -69,7 +70,7 @@ export function createLiveConnection(
   }
 
   function handleError({ code }: HeartSourceError): void {
-    const isRecoverable = code === 'signalLost' || code === 'interrupted';
+    const isRecoverable = isRecoverableError(code);
     errorState = isRecoverable ? 'lost' : 'failed';
     if (!isRecoverable && code !== 'failed') listeners.onBlocker(code);
     discardCurrentRate();
@@ -84,7 +85,7 @@ export function createLiveConnection(
 
   function startSource(): void {
     errorState = null;
-    subscriptions = [
+    subscriptions = createScope([
       source.onSample((sample) => {
         errorState = null;
         tracker.pushSample(sample, clock.getMonotonicMs());
@@ -93,14 +94,14 @@ export function createLiveConnection(
       }),
       source.onError(handleError),
       clock.setInterval(publishSnapshot, SNAPSHOT_INTERVAL_MS),
-    ];
-    if ('onStatus' in source) subscriptions.push(source.onStatus(handleFingertipStatus));
+    ]);
+    if ('onStatus' in source) subscriptions.addCleanup(source.onStatus(handleFingertipStatus));
     runDetached(`${kind} source start`, source.start());
   }
 
   function stopSource(): void {
     runDetached(`${kind} source stop`, source.stop());
-    subscriptions.forEach((unsubscribe) => unsubscribe());
+    subscriptions?.close();
     discardCurrentRate();
   }
 

@@ -1,5 +1,6 @@
 import { createCoherenceTracker, type CoherenceReading } from '@/lib/signal/coherenceTracker';
 import type { LiveSample } from '@/lib/signal/liveSample';
+import { WEAK_QUALITY } from '@/lib/signal/qualityGate';
 import type { SourceKind } from '@/lib/sourceKind';
 
 /** How long a rate stays on screen after its sample arrived. */
@@ -11,7 +12,6 @@ export const STALE_TIMEOUT_MS: Record<SourceKind, number> = {
 };
 
 export const WAVE_WINDOW_MS = 60_000;
-const MIN_DISPLAY_QUALITY = 0.4;
 
 export type WavePoint = { ageMs: number; bpm: number };
 
@@ -49,7 +49,7 @@ export function createLiveReadingTracker(source: SourceKind): LiveReadingTracker
   return {
     pushSample(sample, nowMs) {
       coherenceTracker.pushSample(sample);
-      if (sample.quality < MIN_DISPLAY_QUALITY) return;
+      if (sample.quality < WEAK_QUALITY) return;
       samples.push(sample);
       latestRate = { bpm: Math.round(sample.bpm), expiryMs: nowMs + staleTimeoutMs };
     },

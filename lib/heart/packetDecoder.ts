@@ -1,8 +1,8 @@
+import { isPlausibleBpm, MS_PER_MINUTE } from '@/lib/signal/heartRateRange';
 import type { LiveSample } from '@/lib/signal/liveSample';
 
 import { createBeatTimeline } from './beatTimeline';
 import { parseHeartRatePacket, type HeartRateMeasurement } from './heartRatePacket';
-import { isPlausibleBpm, MS_PER_MINUTE } from './heartRateRange';
 
 /** Below 60 bpm some packets hold no beat. Only this long without one marks a rate-only sensor. */
 const RATE_ONLY_DELAY_MS = 3000;

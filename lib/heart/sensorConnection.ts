@@ -1,9 +1,9 @@
 import type { Clock } from '@/lib/clock';
 import type { Unsubscribe } from '@/lib/emitter';
+import { createScope } from '@/lib/scope';
 
 import { getBackoffDelayMs } from './backoff';
 import type { BluetoothTransport } from './bluetoothTransport';
-import { createScope } from './scope';
 import { startWatchdog } from './watchdog';
 
 const RECONNECT_BACKOFF = { initialDelayMs: 1000, maxDelayMs: 8000 };

@@ -1,9 +1,9 @@
 import type { Unsubscribe } from '@/lib/emitter';
+import { createScope } from '@/lib/scope';
 
 import type { BluetoothTransport } from './bluetoothTransport';
 import type { DiscoveredSensor, HeartSourceError } from './heartSource';
 import { logRedactedFailure } from './redactedLog';
-import { createScope } from './scope';
 import { getStartBlocker, type SourceErrorCode } from './sourceAccess';
 
 /** Scans until unsubscribed or until the first error. Never shows a system prompt. */

@@ -1,8 +1,8 @@
 import type { Clock } from '@/lib/clock';
+import { isPlausibleBpm } from '@/lib/signal/heartRateRange';
 import type { LiveSample } from '@/lib/signal/liveSample';
 
 import type { HeartRateReading } from './healthStore';
-import { isPlausibleBpm } from './heartRateRange';
 
 export const MAX_READING_AGE_MS = 30_000;
 /** How far the watch's clock may run ahead of the phone's. */

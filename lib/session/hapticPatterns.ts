@@ -1,4 +1,5 @@
 import type { CancelTimer } from '@/lib/clock';
+import { createScope } from '@/lib/scope';
 import type { AppServices, ImpactStrength } from '@/lib/services';
 
 import type { BreathStep } from './breathPattern';
@@ -25,5 +26,5 @@ export function playHapticPattern(
   const cancelTimers = laterImpacts.map((impact, index) =>
     clock.setTimeout(() => haptics.playImpact(impact), (index + 1) * intervalMs)
   );
-  return () => cancelTimers.forEach((cancelTimer) => cancelTimer());
+  return createScope(cancelTimers).close;
 }

@@ -1,5 +1,5 @@
 import type { CancelTimer } from '@/lib/clock';
-import type { Unsubscribe } from '@/lib/emitter';
+import { createScope, type Scope } from '@/lib/scope';
 import type { AppServices } from '@/lib/services';
 
 import type { CuePlayer } from './cuePlayer';
@@ -32,16 +32,16 @@ export function createSessionRunner(options: SessionRunnerOptions): DispatchSess
   let progress = options.initialProgress;
   let lastCuePositionMs: number | null = null;
   let cancelTick: CancelTimer | undefined;
-  let releaseFunctions: Unsubscribe[] = [];
+  let resources: Scope | undefined;
 
   function acquireResources(): void {
-    releaseFunctions = [
+    resources = createScope([
       wakeLock.acquireWakeLock(),
       audio.acquireFocus(() => dispatchEvent('pause')),
       lifecycle.onForegroundChange((isForeground) => {
         if (!isForeground) dispatchEvent('pause');
       }),
-    ];
+    ]);
   }
 
   function runTick(): void {
@@ -70,7 +70,7 @@ export function createSessionRunner(options: SessionRunnerOptions): DispatchSess
       runTick();
     } else {
       if (wasRunning && progress.planPositionMs >= plan.totalMs) cuePlayer.playEndCue();
-      releaseFunctions.splice(0).forEach((release) => release());
+      resources?.close();
     }
     options.onProgress(progress);
   }

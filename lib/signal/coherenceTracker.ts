@@ -1,5 +1,6 @@
 import { computeCoherenceRatio } from './coherenceSpectrum';
 import { COHERENCE_WINDOW_MS, resampleWindow } from './coherenceWindow';
+import { MS_PER_MINUTE } from './heartRateRange';
 import { removeIntervalArtifacts } from './intervalArtifacts';
 import type { LiveSample } from './liveSample';
 import { removeBefore, type TimedValue } from './timeSeries';
@@ -91,7 +92,7 @@ export function createCoherenceTracker(): CoherenceTracker {
     if (t - lastActivityMs > MAX_GAP_MS) restartWarmUp(t);
     lastActivityMs = Math.max(lastActivityMs, t);
     appendInOrder(rates, { t, value: bpm });
-    if (ibiMs !== null && isPossibleBpm(60_000 / ibiMs)) {
+    if (ibiMs !== null && isPossibleBpm(MS_PER_MINUTE / ibiMs)) {
       appendInOrder(intervals, { t, value: ibiMs });
     }
     const retentionStartMs = t - COHERENCE_WINDOW_MS - MARGIN_MS;

@@ -2,6 +2,7 @@ import { clampValue, computeMean, computeMedian } from '@/lib/math';
 
 import { isMeasurableInterval, type TimedBeat } from './beatTiming';
 import { MIN_INTERVAL_MS } from './beatTracker';
+import { MS_PER_MINUTE } from './heartRateRange';
 import type { LiveSample } from './liveSample';
 import type { ValidBeat } from './pulseValidator';
 import { computeLogDistance } from './statistics';
@@ -102,7 +103,7 @@ export function createIntervalTracker(): IntervalTracker {
     );
     quality = regularMs.length / unrepairedMs.length;
     deadlineMs = beat.t + 2 * medianMs + TIMEOUT_MARGIN_MS;
-    const bpm = 60_000 / computeMean(plausibleIntervals.map(({ value }) => value));
+    const bpm = MS_PER_MINUTE / computeMean(plausibleIntervals.map(({ value }) => value));
     return { t: beat.t, bpm, ibiMs, quality };
   }
 

@@ -2,7 +2,7 @@ import type { FingertipStatus } from './fingertipStatus';
 
 export const GATE_QUALITY = 0.6;
 const GATE_DURATION_MS = 5000;
-const WEAK_QUALITY = 0.4;
+export const WEAK_QUALITY = 0.4;
 const WEAK_DURATION_MS = 10_000;
 
 type QualityGate = {

@@ -22,9 +22,9 @@ export function removeMean(values: readonly number[]): number[] {
 
 /** Returns 0 when `values` is constant. */
 export function computeSkewness(values: readonly number[]): number {
-  const centred = removeMean(values);
-  const cubedRms = computeRms(centred) ** 3;
-  return cubedRms > 0 ? computeMean(centred.map((value) => value * value * value)) / cubedRms : 0;
+  const centered = removeMean(values);
+  const cubedRms = computeRms(centered) ** 3;
+  return cubedRms > 0 ? computeMean(centered.map((value) => value * value * value)) / cubedRms : 0;
 }
 
 /** Returns the relative difference of two positive values, as the magnitude of their log ratio. */

@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '@/lib/emitter';
 import type { ConnectionListener } from '@/lib/heart/bluetoothTransport';
 import { logRedactedFailure, tryOperation } from '@/lib/heart/redactedLog';
-import { createScope } from '@/lib/heart/scope';
+import { createScope } from '@/lib/scope';
 
 import { HEART_RATE_SERVICE_UUID, type BluetoothManager } from './bluetoothLibrary';
 

@@ -3,7 +3,7 @@ import type { BleScanMode, Peripheral } from 'react-native-ble-manager';
 import type { Unsubscribe } from '@/lib/emitter';
 import type { ScanListener } from '@/lib/heart/bluetoothTransport';
 import { tryOperation } from '@/lib/heart/redactedLog';
-import { createScope } from '@/lib/heart/scope';
+import { createScope } from '@/lib/scope';
 
 import { HEART_RATE_SERVICE_UUID, type BluetoothLibrary } from './bluetoothLibrary';
 

@@ -2,7 +2,7 @@ import type { BleState } from 'react-native-ble-manager';
 
 import type { Clock } from '@/lib/clock';
 import type { SourceAvailability, SourceBlocker } from '@/lib/heart/heartSource';
-import { createScope } from '@/lib/heart/scope';
+import { createScope } from '@/lib/scope';
 
 import type { BluetoothManager } from './bluetoothLibrary';
 

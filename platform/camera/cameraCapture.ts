@@ -1,9 +1,9 @@
 import type { Clock } from '@/lib/clock';
 import type { CameraCapture, CaptureListener } from '@/lib/heart/cameraDevice';
 import { logRedactedFailure, tryOperation } from '@/lib/heart/redactedLog';
-import { createScope } from '@/lib/heart/scope';
 import { createTimestampMapper } from '@/lib/heart/timestampMapper';
 import { logFailure } from '@/lib/logger';
+import { createScope } from '@/lib/scope';
 
 import type { CameraPipeline, SessionEvent } from './cameraPipeline';
 import type { FrameReading } from './frameWorklet';

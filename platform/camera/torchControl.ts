@@ -3,7 +3,7 @@ import type { CameraController } from 'react-native-vision-camera';
 import type { Clock } from '@/lib/clock';
 import { getBackoffDelayMs } from '@/lib/heart/backoff';
 import { tryOperation } from '@/lib/heart/redactedLog';
-import { createScope, type Scope } from '@/lib/heart/scope';
+import { createScope, type Scope } from '@/lib/scope';
 
 import type { CameraLibrary } from './cameraLibrary';
 
@@ -25,7 +25,7 @@ export function createTorchControl(
 ): TorchControl {
   let currentRequest: Scope | null = null;
 
-  function enableTorch(level: number, isLastAttempt: boolean): Promise<void> {
+  function sendEnableRequest(level: number, isLastAttempt: boolean): Promise<void> {
     const { supportsTorchStrength, minTorchStrength, maxTorchStrength } = controller.device;
     if (!supportsTorchStrength || isLastAttempt) return controller.setTorchMode('on');
     const strength = Math.max(minTorchStrength, level * maxTorchStrength);
@@ -35,7 +35,7 @@ export function createTorchControl(
     );
   }
 
-  function disableTorch(): void {
+  function sendDisableRequest(): void {
     void tryOperation('camera.disableTorch', () => controller.setTorchMode('off'));
   }
 
@@ -49,10 +49,10 @@ export function createTorchControl(
       async function runAttempt(retryCount: number): Promise<void> {
         const isLastAttempt = retryCount === MAX_RETRY_COUNT;
         const isOn = await tryOperation('camera.enableTorch', () =>
-          enableTorch(level, isLastAttempt)
+          sendEnableRequest(level, isLastAttempt)
         );
         // Android enables in two asynchronous steps, so the torch can come on after a later "off".
-        if (isOn && currentRequest === null) disableTorch();
+        if (isOn && currentRequest === null) sendDisableRequest();
         if (isOn || !request.isOpen()) return;
         if (isLastAttempt) {
           onFailure();
@@ -68,7 +68,7 @@ export function createTorchControl(
       if (currentRequest === null) return;
       currentRequest.close();
       currentRequest = null;
-      disableTorch();
+      sendDisableRequest();
     },
   };
 }

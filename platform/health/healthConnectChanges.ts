@@ -4,7 +4,7 @@ import type { Clock } from '@/lib/clock';
 import type { Unsubscribe } from '@/lib/emitter';
 import type { HeartRateListener, HeartRateReading } from '@/lib/heart/healthStore';
 import { getErrorCode } from '@/lib/heart/redactedLog';
-import { createScope } from '@/lib/heart/scope';
+import { createScope } from '@/lib/scope';
 
 import { startPoller } from './poller';
 

@@ -5,7 +5,7 @@ import type { Clock } from '@/lib/clock';
 import type { HealthStore } from '@/lib/heart/healthStore';
 import type { SourceAvailability } from '@/lib/heart/heartSource';
 import { logRedactedFailure, tryOperation } from '@/lib/heart/redactedLog';
-import { createScope } from '@/lib/heart/scope';
+import { createScope } from '@/lib/scope';
 
 import { startPoller } from './poller';
 

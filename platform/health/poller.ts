@@ -1,7 +1,7 @@
 import type { CancelTimer, Clock } from '@/lib/clock';
 import { getBackoffDelayMs } from '@/lib/heart/backoff';
 import { tryOperation } from '@/lib/heart/redactedLog';
-import type { Scope } from '@/lib/heart/scope';
+import type { Scope } from '@/lib/scope';
 
 /** Health Connect limits the request rate, so the interval is never shorter than this. */
 const POLL_BACKOFF = { initialDelayMs: 5000, maxDelayMs: 60_000 };

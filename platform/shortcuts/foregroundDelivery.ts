@@ -1,4 +1,5 @@
 import type { CancelTimer } from '@/lib/clock';
+import { createScope } from '@/lib/scope';
 import type { AppServices, ShortcutService } from '@/lib/services';
 
 const FOREGROUND_DEBOUNCE_MS = 400;
@@ -25,17 +26,15 @@ export function deferRequestsUntilForeground(
         }, FOREGROUND_DEBOUNCE_MS);
       }
 
-      const subscriptions = [
+      const scope = createScope([
         lifecycle.onForegroundChange(scheduleDelivery),
         shortcuts.onQuickResetRequest(() => {
           isPending = true;
           scheduleDelivery();
         }),
-      ];
-      return () => {
-        subscriptions.forEach((unsubscribe) => unsubscribe());
-        cancelDelivery?.();
-      };
+      ]);
+      scope.addCleanup(() => cancelDelivery?.());
+      return scope.close;
     },
   };
 }

@@ -17,7 +17,7 @@ import type { FrameGenerator } from '@/dev/camera/framePump';
 import { createSyntheticFingertip } from '@/dev/camera/syntheticFingertip';
 import type { Clock } from '@/lib/clock';
 import { createEmitter } from '@/lib/emitter';
-import { createScope, type Scope } from '@/lib/heart/scope';
+import { createScope, type Scope } from '@/lib/scope';
 import type { ChannelMeans } from '@/lib/signal/channelMeans';
 import type { CameraLibrary } from '@/platform/camera/cameraLibrary';
 

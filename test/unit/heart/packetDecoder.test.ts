@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { encodeHeartRatePacket } from '@/dev/fakeBluetooth';
-import { isPlausibleBpm } from '@/lib/heart/heartRateRange';
 import { createPacketDecoder } from '@/lib/heart/packetDecoder';
+import { isPlausibleBpm } from '@/lib/signal/heartRateRange';
 
 import { computeDifferences } from './sourceEvents';
 import { createStrapPackets } from './strapPackets';

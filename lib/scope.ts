@@ -7,8 +7,8 @@ export interface Scope {
   close(): void;
 }
 
-export function createScope(): Scope {
-  const cleanups: (() => void)[] = [];
+export function createScope(initialCleanups: readonly (() => void)[] = []): Scope {
+  const cleanups = [...initialCleanups];
   let isOpen = true;
   return {
     isOpen: () => isOpen,
